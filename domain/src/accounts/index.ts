@@ -1,0 +1,2 @@
+export * from './rider';
+export * from './signIn';

@@ -1,0 +1,54 @@
+import type { Point } from '../common';
+
+const BLUR_M = 200;
+const METRES_PER_DEGREE = 111_320;
+
+/** The nearest corner of a 200 m grid: the neighbourhood, but not the door. */
+export function blurPoint({ lat, lng }: Point): Point {
+  const snap = (degrees: number, step: number): number =>
+    Number((Math.round(degrees / step) * step).toFixed(5));
+  const latStep = BLUR_M / METRES_PER_DEGREE;
+  const blurredLat = snap(lat, latStep);
+  const lngStep = latStep / Math.max(0.01, Math.cos((blurredLat * Math.PI) / 180));
+  return { lat: blurredLat, lng: snap(lng, lngStep) };
+}
+
+const DWELLING_WORD =
+  /^(flat|apt|apto|appt|app|apartment|appartement|unit|suite|room|floor|door|house|block|building|bldg|étage|etage|bâtiment|bât|piso|puerta|depto|andar|wohnung|whg|verdieping)\.?$/iu;
+const NUMBER_WORD = /^(no|nr|n°|nº|n\.º|#)\.?$/iu;
+const NUMBER_SUFFIX = /^(bis|ter|hs|esq|dto|[a-z]|[-–/])\.?$/iu;
+const STREET_ORDINAL = /^\d+(st|nd|rd|th)$/i;
+const POSTCODE_LETTERS = /^\p{Lu}{1,3}$/u;
+const HAS_DIGIT = /\p{N}/u;
+
+/** Whether a word helps to find one home on a street, judged by the words on either side. */
+function pinsDownHome(word: string, before = '', after = ''): boolean {
+  if (STREET_ORDINAL.test(word)) return after === '' || DWELLING_WORD.test(after);
+  if (HAS_DIGIT.test(word) || NUMBER_WORD.test(word)) return true;
+  if (DWELLING_WORD.test(word)) return after.length <= 2 || HAS_DIGIT.test(after);
+  if (DWELLING_WORD.test(before)) return word.length <= 2;
+  if (/^floor$/i.test(after)) return true;
+  return HAS_DIGIT.test(before) && (NUMBER_SUFFIX.test(word) || POSTCODE_LETTERS.test(word));
+}
+
+export interface MaskedAddress {
+  /** Street and area, with no house or flat number and no postcode. */
+  address: string;
+  area: string;
+}
+
+export function maskAddress(fullAddress: string, knownArea: string | null): MaskedAddress {
+  const parts = fullAddress
+    .split(/[,;\n]/)
+    .map((part) =>
+      part
+        .trim()
+        .split(/\s+/)
+        .filter((word, index, words) => !pinsDownHome(word, words[index - 1], words[index + 1]))
+        .join(' '),
+    )
+    .filter((part) => /\p{L}{2}/u.test(part));
+  const area = knownArea ?? parts.at(-1) ?? 'Nearby';
+  const shown = parts.includes(area) ? parts : [...parts.slice(0, 1), area];
+  return { address: shown.join(', '), area };
+}
