@@ -14,7 +14,8 @@ export interface PhoneTime {
 }
 
 /** When something reported by a phone happened: never before `earliest`, nor after its receipt. */
-export function trustedTime(reported: PhoneTime, earliest: Date, receivedAt: Date): Date {
+export function trustedTime(reported: PhoneTime, earliest: string, receivedAt: string): string {
   const claimedMs = Date.parse(reported.correctedAt ?? reported.at);
-  return new Date(Math.min(Math.max(claimedMs, earliest.getTime()), receivedAt.getTime()));
+  const heldMs = Math.min(Math.max(claimedMs, Date.parse(earliest)), Date.parse(receivedAt));
+  return new Date(heldMs).toISOString();
 }

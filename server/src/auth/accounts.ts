@@ -1,0 +1,50 @@
+import type { Role } from '@pannier/domain';
+
+import type { Sql } from '../database';
+import { hashSecret, plainPasswordCode, randomPasswordCode } from './passwords';
+import { endSession } from './sessions';
+
+export const PASSWORD_CODE_LIFE_DAYS = 7;
+
+export interface NewAccount {
+  id: string;
+  /** Lets the owner of an account made without a password set one. */
+  passwordCode?: string;
+}
+
+export async function createAccount(tx: Sql, role: Role, password?: string): Promise<NewAccount> {
+  const { id } = await tx.one<{ id: string }>(
+    'INSERT INTO accounts (role, password_hash) VALUES ($1, $2) RETURNING id',
+    [role, password ? await hashSecret(password) : null],
+  );
+  return password ? { id } : { id, passwordCode: await issuePasswordCode(tx, id) };
+}
+
+/** A single-use code for setting a password. It replaces any earlier one. */
+export async function issuePasswordCode(tx: Sql, accountId: string): Promise<string> {
+  const code = randomPasswordCode();
+  await tx.run(
+    `UPDATE accounts
+        SET password_code_hash = $2, password_code_expires_at = now() + $3 * interval '1 day'
+      WHERE id = $1`,
+    [accountId, await hashSecret(plainPasswordCode(code)), PASSWORD_CODE_LIFE_DAYS],
+  );
+  await tx.run(
+    'DELETE FROM sign_in_challenges WHERE account_id = $1 AND new_password_hash IS NOT NULL',
+    [accountId],
+  );
+  return code;
+}
+
+/** Signs the account out and stops it from signing in. */
+export async function disableAccount(tx: Sql, accountId: string): Promise<void> {
+  await tx.run('UPDATE accounts SET disabled_at = coalesce(disabled_at, now()) WHERE id = $1', [
+    accountId,
+  ]);
+  await signOut(tx, accountId);
+}
+
+export async function signOut(tx: Sql, accountId: string): Promise<void> {
+  await tx.run('UPDATE riders SET on_duty = false WHERE id = $1', [accountId]);
+  await endSession(tx, accountId);
+}

@@ -1,0 +1,60 @@
+import { randomBytes } from 'node:crypto';
+
+import type { Role } from '@pannier/domain';
+
+import { batched, type Sql } from '../database';
+import { fingerprint } from '../hashing';
+
+export interface Session {
+  accountId: string;
+  role: Role;
+}
+
+export type SessionFinder = (token: string) => Promise<Session | undefined>;
+
+/** Revokes the account's token, which also closes its sockets on every server. */
+export async function endSession(sql: Sql, accountId: string): Promise<void> {
+  await sql.run('DELETE FROM sessions WHERE account_id = $1', [accountId]);
+}
+
+/** Gives a new token, in place of any earlier one. */
+export async function startSession(tx: Sql, accountId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await endSession(tx, accountId);
+  await tx.run('INSERT INTO sessions (account_id, token_hash) VALUES ($1, $2)', [
+    accountId,
+    fingerprint(token),
+  ]);
+  return token;
+}
+
+/** Looks tokens up in batches and caches none, so a revoked one stops working at once. */
+export function createSessionFinder(sql: Sql): SessionFinder {
+  const lookUp = batched(async (tokenHashes: string[]) => {
+    const rows = await sql.rows<Session & { tokenHash: string; stale: boolean }>(
+      `SELECT token_hash, account_id, role, last_used_at < now() - interval '10 minutes' AS stale
+         FROM sessions JOIN accounts ON accounts.id = account_id
+        WHERE token_hash = ANY ($1) AND disabled_at IS NULL
+          AND last_used_at > now() - interval '30 days'`,
+      [tokenHashes],
+    );
+    const stale = rows.filter((row) => row.stale).map((row) => row.tokenHash);
+    if (stale.length > 0) await markUsed(sql, stale);
+    return new Map(rows.map(({ tokenHash, accountId, role }) => [tokenHash, { accountId, role }]));
+  });
+
+  return async (token) => {
+    const tokenHash = fingerprint(token);
+    return (await lookUp(tokenHash)).get(tokenHash);
+  };
+}
+
+async function markUsed(sql: Sql, tokenHashes: string[]): Promise<void> {
+  await sql.run(
+    `UPDATE sessions SET last_used_at = now()
+      WHERE account_id IN (
+        SELECT account_id FROM sessions WHERE token_hash = ANY ($1) FOR UPDATE SKIP LOCKED
+      )`,
+    [tokenHashes],
+  );
+}

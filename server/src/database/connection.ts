@@ -1,0 +1,22 @@
+import type pg from 'pg';
+import { parseIntoClientConfig } from 'pg-connection-string';
+
+import { isThisHost } from '../settings';
+
+const CONNECT_TIMEOUT_MS = 5000;
+
+/** How every client reaches PostgreSQL: over TLS, unless it is on this host. */
+export function connectionConfig(url: string): pg.ClientConfig {
+  const config = parseIntoClientConfig(url);
+  const remote = !isThisHost(config.host || process.env.PGHOST || '');
+  if (remote && config.ssl === false) {
+    throw new Error('DATABASE_URL: must use TLS unless the database is on this host');
+  }
+  return {
+    application_name: 'pannier',
+    ...config,
+    ssl: config.ssl ?? remote,
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  };
+}

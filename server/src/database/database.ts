@@ -1,0 +1,91 @@
+import pg from 'pg';
+
+import { connectionConfig } from './connection';
+
+/** Runs plain SQL. Columns come back in camelCase, and times as ISO 8601 strings. */
+export interface Sql {
+  rows<Row>(text: string, values?: unknown[]): Promise<Row[]>;
+  /** The first row, if there is one. */
+  first<Row>(text: string, values?: unknown[]): Promise<Row | undefined>;
+  /** The first row of a statement that always has one. */
+  one<Row>(text: string, values?: unknown[]): Promise<Row>;
+  /** Gives the number of rows changed. */
+  run(text: string, values?: unknown[]): Promise<number>;
+}
+
+export interface Database extends Sql {
+  transaction<T>(work: (tx: Sql) => Promise<T>): Promise<T>;
+  /** How many callers are waiting for a connection. */
+  backlog(): number;
+  close(): Promise<void>;
+}
+
+const STATEMENT_TIMEOUT_MS = 15_000;
+
+const { INT8, NUMERIC, DATE, TIMESTAMPTZ } = pg.types.builtins;
+const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
+const types = new pg.TypeOverrides();
+types.setTypeParser(INT8, Number);
+types.setTypeParser(NUMERIC, Number);
+types.setTypeParser(DATE, String);
+types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+
+function camelCase(column: string): string {
+  return column.replace(/_(\w)/g, (_match, letter: string) => letter.toUpperCase());
+}
+
+function sqlOver(client: pg.Pool | pg.PoolClient): Sql {
+  async function rows<Row>(text: string, values?: unknown[]): Promise<Row[]> {
+    const result = await client.query({ text, values, rowMode: 'array' });
+    const names = result.fields.map((field) => camelCase(field.name));
+    return result.rows.map(
+      (cells) => Object.fromEntries(names.map((name, index) => [name, cells[index]])) as Row,
+    );
+  }
+  return {
+    rows,
+    first: async <Row>(text: string, values?: unknown[]) => (await rows<Row>(text, values))[0],
+    one: async <Row>(text: string, values?: unknown[]) => {
+      const [row] = await rows<Row>(text, values);
+      if (row === undefined) throw new Error(`No row came from: ${text}`);
+      return row;
+    },
+    run: async (text, values) => (await client.query(text, values)).rowCount ?? 0,
+  };
+}
+
+export function openDatabase(url: string, poolSize: number): Database {
+  const pool = new pg.Pool({
+    ...connectionConfig(url),
+    max: poolSize,
+    types,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    // A link that dies silently must hold neither this caller nor the database's locks for long.
+    query_timeout: STATEMENT_TIMEOUT_MS + 1000,
+    idle_in_transaction_session_timeout: 2 * STATEMENT_TIMEOUT_MS,
+  });
+  // A broken connection fails its own query and leaves the pool; unheard, it would end the process.
+  const ignore = (): void => undefined;
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+
+  return {
+    ...sqlOver(pool),
+    async transaction(work) {
+      const client = await pool.connect();
+      let broken = false;
+      try {
+        await client.query('BEGIN');
+        const result = await work(sqlOver(client));
+        await client.query('COMMIT');
+        return result;
+      } catch (error) {
+        await client.query('ROLLBACK').catch(() => (broken = true));
+        throw error;
+      } finally {
+        client.release(broken);
+      }
+    },
+    backlog: () => pool.waitingCount,
+    close: () => pool.end(),
+  };
+}

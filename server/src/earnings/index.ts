@@ -1,0 +1,3 @@
+import type { App } from '../http';
+
+export function registerEarnings(_app: App): void {}

@@ -1,0 +1,35 @@
+import rateLimit from '@fastify/rate-limit';
+import { MINUTE_MS, SECOND_MS } from '@pannier/domain';
+
+import { ApiError, serverBusy } from './errors';
+import type { App } from './server';
+
+const REQUESTS_PER_ACCOUNT_MINUTE = 600;
+// Many phones share one carrier address.
+const REQUESTS_PER_ADDRESS_MINUTE = 6000;
+const MAX_DATABASE_BACKLOG = 1000;
+
+/** Rate limits and load shedding. A route with `rateLimit: false` is exempt from both. */
+export async function registerLimits(app: App): Promise<void> {
+  app.addHook('onRequest', (request, _reply, done) => {
+    const overloaded = app.db.backlog() > MAX_DATABASE_BACKLOG;
+    done(overloaded && request.routeOptions.config.rateLimit !== false ? serverBusy() : undefined);
+  });
+
+  await app.register(rateLimit, {
+    timeWindow: MINUTE_MS,
+    cache: 50_000,
+    keyGenerator: (request) => request.session?.accountId ?? request.ip,
+    max: (request) => (request.session ? REQUESTS_PER_ACCOUNT_MINUTE : REQUESTS_PER_ADDRESS_MINUTE),
+    // Riders pay for every byte of every reply.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+    errorResponseBuilder: (_request, { ttl }) =>
+      new ApiError(429, 'too_many_requests', 'Too many requests. Try again in a minute.', {
+        retryAfterS: Math.ceil(ttl / SECOND_MS),
+      }),
+  });
+}

@@ -1,0 +1,60 @@
+import type { Sql } from '../database';
+
+/** A killed server's jobs are free again after this. A run must end well within it. */
+const LEASE_S = 60;
+
+export interface Job<Payload = unknown> {
+  id: number;
+  kind: string;
+  key: string;
+  payload: Payload;
+  /** Runs since the last success, this one included. */
+  attempts: number;
+  revision: number;
+  createdAt: string;
+}
+
+/** Leases due jobs, at most `room.get(kind)` of each kind. */
+export function claimDueJobs(sql: Sql, room: Map<string, number>): Promise<Job[]> {
+  return sql.rows(
+    `UPDATE jobs SET leased_until = now() + $3 * interval '1 second', attempts = attempts + 1
+      WHERE id = ANY (ARRAY(
+        SELECT due.id
+          FROM unnest($1::text[], $2::integer[]) AS wanted (kind, room),
+               LATERAL (
+                 SELECT id FROM jobs job
+                  WHERE kind = wanted.kind AND run_at <= now()
+                    AND (leased_until IS NULL OR leased_until < now())
+                    AND (lane IS NULL OR id = (SELECT min(id) FROM jobs WHERE lane = job.lane))
+                  ORDER BY run_at LIMIT wanted.room
+                    FOR UPDATE SKIP LOCKED
+               ) due
+      ))
+      RETURNING id, kind, key, payload, attempts, revision, created_at`,
+    [[...room.keys()], [...room.values()], LEASE_S],
+  );
+}
+
+/** Frees a job to run in `delayS`, unless it was scheduled anew while it ran. */
+export async function releaseJob(
+  sql: Sql,
+  job: Job,
+  { delayS, failed }: { delayS: number; failed: boolean },
+): Promise<void> {
+  await sql.run(
+    `UPDATE jobs
+        SET leased_until = NULL,
+            attempts = CASE WHEN $4 THEN attempts ELSE 0 END,
+            run_at = CASE WHEN revision = $2 THEN now() + $3 * interval '1 second' ELSE run_at END
+      WHERE id = $1`,
+    [job.id, job.revision, delayS, failed],
+  );
+}
+
+export async function finishJob(sql: Sql, job: Job): Promise<void> {
+  const removed = await sql.run('DELETE FROM jobs WHERE id = $1 AND revision = $2', [
+    job.id,
+    job.revision,
+  ]);
+  if (!removed) await releaseJob(sql, job, { delayS: 0, failed: false });
+}

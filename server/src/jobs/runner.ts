@@ -1,0 +1,115 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type { Sql } from '../database';
+import type { Logger } from '../logging';
+import { claimDueJobs, finishJob, type Job, releaseJob } from './leases';
+
+export type { Job };
+
+const POLL_MS = 250;
+const MAX_BACKOFF_S = 55;
+const DEFAULT_CONCURRENCY = 8;
+
+/**
+ * Returning nothing ends the job, and throwing retries it without end. A job can run twice when
+ * a server dies in between, so its effect must be safe to repeat.
+ */
+export type JobHandler<Payload> = (job: Job<Payload>) => Promise<{ againInS: number } | void>;
+
+interface Kind {
+  handler: JobHandler<unknown>;
+  /** Each kind has slots of its own, so a hanging gateway holds up no other work. */
+  freeSlots: number;
+  recurring: boolean;
+}
+
+/** Runs the due rows of `jobs`. Any number of servers share the work. */
+export class JobRunner {
+  private readonly kinds = new Map<string, Kind>();
+  private readonly runs = new Set<Promise<void>>();
+  private pause = new AbortController();
+  private loop: Promise<void> | undefined;
+  private stopped = false;
+
+  constructor(
+    private readonly sql: Sql,
+    private readonly log: Logger,
+  ) {}
+
+  handle<Payload>(
+    kind: string,
+    handler: JobHandler<Payload>,
+    concurrency = DEFAULT_CONCURRENCY,
+  ): void {
+    const untyped = handler as JobHandler<unknown>;
+    this.kinds.set(kind, { handler: untyped, freeSlots: concurrency, recurring: false });
+  }
+
+  /** Work that one server does every `intervalS`, or sooner where the handler asks. */
+  every(kind: string, intervalS: number, handler: JobHandler<unknown>): void {
+    this.kinds.set(kind, {
+      handler: async (job) => (await handler(job)) ?? { againInS: intervalS },
+      freeSlots: 1,
+      recurring: true,
+    });
+  }
+
+  async start(): Promise<void> {
+    const recurring = [...this.kinds].filter(([, kind]) => kind.recurring).map(([name]) => name);
+    await this.sql.run(
+      `INSERT INTO jobs (kind, key) SELECT unnest($1::text[]), 'recurring' ON CONFLICT DO NOTHING`,
+      [recurring],
+    );
+    this.loop = this.poll();
+  }
+
+  async stop(): Promise<void> {
+    this.stopped = true;
+    this.pause.abort();
+    await this.loop;
+    await Promise.all(this.runs);
+  }
+
+  private async poll(): Promise<void> {
+    let reachable = true;
+    while (!this.stopped) {
+      this.pause = new AbortController();
+      try {
+        const room = new Map([...this.kinds].map(([name, kind]) => [name, kind.freeSlots]));
+        for (const job of await claimDueJobs(this.sql, room)) this.launch(job);
+        reachable = true;
+      } catch (err) {
+        if (reachable) this.log.error({ err }, 'cannot claim jobs');
+        reachable = false;
+      }
+      await sleep(POLL_MS, undefined, { signal: this.pause.signal }).catch(() => undefined);
+    }
+  }
+
+  private launch(job: Job): void {
+    const kind = this.kinds.get(job.kind);
+    if (!kind) return;
+    kind.freeSlots -= 1;
+    const run = this.attempt(job, kind.handler)
+      .catch((err) => this.log.error({ err, kind: job.kind }, 'job waits for its lease to end'))
+      .finally(() => {
+        this.runs.delete(run);
+        // Look again at once where more may be waiting: in the job's lane, or for a slot.
+        kind.freeSlots += 1;
+        this.pause.abort();
+      });
+    this.runs.add(run);
+  }
+
+  private async attempt(job: Job, handler: JobHandler<unknown>): Promise<void> {
+    try {
+      const outcome = await handler(job);
+      if (outcome) await releaseJob(this.sql, job, { delayS: outcome.againInS, failed: false });
+      else await finishJob(this.sql, job);
+    } catch (err) {
+      this.log.warn({ err, kind: job.kind, attempts: job.attempts }, 'job failed');
+      const delayS = Math.min(MAX_BACKOFF_S, 2 ** (job.attempts - 1)) * (1 - Math.random() / 4);
+      await releaseJob(this.sql, job, { delayS, failed: true });
+    }
+  }
+}

@@ -1,0 +1,14 @@
+import type { App } from '../http';
+import { registerOrderFeed } from './feed';
+import { registerOrderJobs } from './jobs';
+import { registerOrderRoutes } from './routes';
+
+export { completeDelivery } from './proof';
+export * from './rows';
+export { moveOrder } from './steps';
+
+export function registerOrders(app: App): void {
+  registerOrderRoutes(app);
+  registerOrderJobs(app);
+  registerOrderFeed(app);
+}

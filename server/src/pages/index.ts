@@ -1,0 +1,3 @@
+import type { App } from '../http';
+
+export async function registerPages(_app: App, _pagesDir: string): Promise<void> {}

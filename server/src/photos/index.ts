@@ -1,0 +1,27 @@
+import { caller } from '../auth';
+import { type App, idParamsSchema, notFound } from '../http';
+import { acceptUploads } from './uploads';
+
+export * from './storage';
+export { photoUploadShape } from './uploads';
+
+export async function registerPhotos(app: App): Promise<void> {
+  await acceptUploads(app);
+
+  app.get(
+    '/photos/:id',
+    {
+      config: { access: 'signed-in' },
+      schema: { summary: 'A proof photo, for its rider and for agents', params: idParamsSchema },
+    },
+    async (request, reply) => {
+      const { accountId, role } = caller(request);
+      const photo = await app.db.first<{ jpeg: Buffer }>(
+        'SELECT jpeg FROM photos WHERE id = $1 AND (rider_id = $2 OR $3)',
+        [request.params.id, accountId, role === 'agent'],
+      );
+      if (!photo) throw notFound('photo');
+      return reply.type('image/jpeg').send(photo.jpeg);
+    },
+  );
+}

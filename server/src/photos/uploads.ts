@@ -1,0 +1,51 @@
+import multipart from '@fastify/multipart';
+import { latitudeSchema, longitudeSchema, MAX_PHOTO_BYTES } from '@pannier/domain';
+import type { FastifyError, FastifyRequest } from 'fastify';
+import * as z from 'zod';
+
+import { ApiError, type App } from '../http';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** The body may also come as multipart, with a `photo` file. */
+    takesPhoto?: boolean;
+  }
+}
+
+function numberFromForm(field: unknown): unknown {
+  if (typeof field !== 'string') return field;
+  return field.trim() === '' ? undefined : Number(field);
+}
+
+/** Added to the body's schema of a route that takes a photo, where numbers arrive as text. */
+export const photoUploadShape = {
+  photo: z
+    .instanceof(Buffer, { error: 'Send the photo as a file.' })
+    .meta({ type: 'string', format: 'binary' })
+    .optional(),
+  lat: z.preprocess(numberFromForm, latitudeSchema.nullish()).optional(),
+  lng: z.preprocess(numberFromForm, longitudeSchema.nullish()).optional(),
+};
+
+async function readForm(request: FastifyRequest): Promise<void> {
+  if (!request.isMultipart()) return;
+  const fields = new Map<string, unknown>();
+  try {
+    for await (const part of request.parts()) {
+      fields.set(part.fieldname, part.type === 'file' ? await part.toBuffer() : part.value);
+    }
+  } catch (error) {
+    if ((error as FastifyError).statusCode === 413) throw error;
+    throw new ApiError(400, 'invalid_request', 'The upload could not be read.');
+  }
+  request.body = Object.fromEntries(fields);
+}
+
+export async function acceptUploads(app: App): Promise<void> {
+  await app.register(multipart, {
+    limits: { files: 1, fileSize: MAX_PHOTO_BYTES, fields: 20, fieldSize: 8192, parts: 21 },
+  });
+  app.addHook('onRoute', (route) => {
+    if (route.config?.takesPhoto) route.preValidation = readForm;
+  });
+}

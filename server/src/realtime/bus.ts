@@ -1,0 +1,83 @@
+import { idSchema } from '@pannier/domain';
+
+import { batched, isPassingFault, type Sql } from '../database';
+import type { Logger } from '../logging';
+import { listen } from './listener';
+
+const PREFIX = 'pannier_';
+// 200 ids stay under NOTIFY's limit of 8,000 bytes.
+const IDS_PER_NOTICE = 200;
+const RETRY_AFTER_MS = 1000;
+
+type Announce = (id: string) => void;
+
+/**
+ * Wakes every server, this one included, through LISTEN/NOTIFY. Any database role can listen and
+ * send, so a notice carries only ids and its receiver reads the rows.
+ */
+export class Bus {
+  private readonly receivers = new Map<string, Announce[]>();
+  private readonly senders = new Map<string, Announce>();
+  private readonly gapHandlers: (() => void)[] = [];
+  private stopListening: (() => Promise<void>) | undefined;
+  private stopped = false;
+
+  constructor(
+    private readonly sql: Sql,
+    private readonly url: string,
+    private readonly log: Logger,
+  ) {}
+
+  /** Subscribe before `start`. Ids that arrive while the handler runs come in its next call. */
+  on(channel: string, handler: (ids: string[]) => Promise<void> | void): void {
+    const earlier = this.receivers.get(PREFIX + channel) ?? [];
+    this.receivers.set(PREFIX + channel, [...earlier, this.inBatches(channel, handler)]);
+  }
+
+  /** Called once notices flow again after some may have been missed. */
+  onGap(handler: () => void): void {
+    this.gapHandlers.push(handler);
+  }
+
+  /** For hot paths, after their commit. Elsewhere the `announce` trigger is simpler. */
+  publish(channel: string, id: string): void {
+    const send =
+      this.senders.get(channel) ??
+      this.inBatches(channel, (ids) =>
+        this.sql.run('SELECT pg_notify($1, $2)', [PREFIX + channel, ids.join(',')]),
+      );
+    this.senders.set(channel, send);
+    send(id);
+  }
+
+  async start(): Promise<void> {
+    this.stopListening = await listen({
+      url: this.url,
+      log: this.log,
+      channels: [...this.receivers.keys()],
+      onReconnect: () => this.gapHandlers.forEach((handler) => handler()),
+      onNotice: (channel, payload) => {
+        const ids = payload.split(',').filter((id) => idSchema.safeParse(id).success);
+        for (const receive of this.receivers.get(channel) ?? []) ids.forEach(receive);
+      },
+    });
+  }
+
+  async stop(): Promise<void> {
+    this.stopped = true;
+    await this.stopListening?.();
+  }
+
+  private inBatches(channel: string, work: (ids: string[]) => unknown): Announce {
+    const add = batched(async (ids: string[]) => {
+      try {
+        if (!this.stopped) await work([...new Set(ids)]);
+      } catch (err) {
+        if (this.stopped) return;
+        this.log.error({ err, channel }, 'bus work failed');
+        if (isPassingFault(err as Error)) setTimeout(() => ids.map(add), RETRY_AFTER_MS).unref();
+      }
+    }, IDS_PER_NOTICE);
+    return (id) => void add(id);
+  }
+}

@@ -1,0 +1,3 @@
+export * from './bus';
+export * from './hub';
+export * from './route';

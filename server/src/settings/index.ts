@@ -1,0 +1,3 @@
+export * from './hosts';
+export * from './settings';
+export * from './transport';
