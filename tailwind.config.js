@@ -1,0 +1,10 @@
+const { tailwindPreset } = require('./src/design-system/tailwindPreset');
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  // Absolute, because Tailwind also runs from the folder of the development entry.
+  content: [`${__dirname}/{app,src}/**/*.{ts,tsx}`],
+  darkMode: 'class',
+  presets: [require('nativewind/preset')],
+  ...tailwindPreset,
+};
