@@ -1,1 +1,3 @@
-export {};
+export * from './progress';
+export * from './routeLine';
+export * from './scene';
