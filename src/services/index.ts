@@ -1,0 +1,11 @@
+export type * from './appServices';
+export type * from './connection';
+export type * from './location';
+export type * from './map';
+export type * from './notifications';
+export type * from './permission';
+export type * from './phoneServices';
+export type * from './photos';
+export type * from './storage';
+export type * from './subscription';
+export type * from './system';
