@@ -1,0 +1,5 @@
+export * from './QueryView';
+export * from './Screen';
+export * from './TopBar';
+export * from './useGoBack';
+export * from './usePullToRefresh';

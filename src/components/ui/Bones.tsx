@@ -1,0 +1,46 @@
+import { type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { motion } from '@/src/design-system';
+
+import { Card } from './Card';
+
+export interface BonesProps {
+  cards?: number;
+  /** A tall block above the cards, where a summary or map will stand. */
+  lead?: boolean;
+}
+
+/** The outline of content that is still loading. */
+export function Bones({ cards = 3, lead }: BonesProps): ReactElement {
+  const opacity = useSharedValue(1);
+  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.5, { duration: motion.pulse }), -1, true));
+  }, [opacity]);
+
+  return (
+    <Animated.View accessible role="progressbar" aria-label="Loading" style={pulse}>
+      <View className="gap-3">
+        {lead && <View className="h-40 rounded-card bg-fill" />}
+        {Array.from({ length: cards }, (_, index) => (
+          <Card key={index} className="flex-row items-center">
+            <View className="h-tile w-tile rounded-card bg-fill" />
+            <View className="flex-1 gap-2">
+              <View className="h-4 w-3/4 rounded bg-fill" />
+              <View className="h-3 w-1/2 rounded bg-fill" />
+            </View>
+            <View className="h-5 w-12 rounded bg-fill" />
+          </Card>
+        ))}
+      </View>
+    </Animated.View>
+  );
+}

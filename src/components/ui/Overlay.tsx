@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER } from '@/src/design-system';
+import { classes } from '@/src/utils/classes';
+
+import { ThemeScope } from './ThemeScope';
+
+interface OverlayProps {
+  label: string;
+  onClose: () => void;
+  /** Places the content in the room that the keyboard leaves. */
+  className: string;
+  children: ReactNode;
+}
+
+/**
+ * The dimmed window behind a sheet or dialog. It has no system animation, because iOS drops a
+ * modal that is opened while another is still sliding away.
+ */
+export function Overlay({ label, onClose, className, children }: OverlayProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <ThemeScope>
+        <View className="flex-1 bg-scrim">
+          <KeyboardAvoidingView behavior="padding" className="flex-1">
+            <View
+              onAccessibilityEscape={onClose}
+              className={classes('flex-1', className)}
+              style={{ paddingTop: insets.top + GUTTER }}
+            >
+              <Pressable
+                aria-hidden
+                tabIndex={-1}
+                onPress={onClose}
+                className="absolute inset-0 web:outline-none"
+              />
+              {children}
+            </View>
+          </KeyboardAvoidingView>
+        </View>
+      </ThemeScope>
+    </Modal>
+  );
+}

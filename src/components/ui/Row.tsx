@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Icon } from './Icon';
+import { type RowContent, RowFrame } from './RowFrame';
+import { Text } from './Text';
+
+export interface RowProps extends RowContent {
+  value?: string;
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function Row({ value, trailing, ...row }: RowProps): ReactElement {
+  return (
+    <RowFrame role="button" {...row}>
+      {value !== undefined && (
+        <Text color="muted" className="max-w-[45%] text-right">
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {row.onPress && <Icon name="chevron-forward" size={18} color="muted" />}
+    </RowFrame>
+  );
+}
