@@ -131,6 +131,19 @@ END $$;
 CREATE TRIGGER guard_order_change BEFORE UPDATE ON orders
   FOR EACH ROW EXECUTE FUNCTION guard_order_change();
 
+-- Unlike the others this runs as the caller, to tell the dispatcher's role from the server's.
+CREATE FUNCTION limit_dispatcher() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF NOT has_table_privilege('public.status_events', 'INSERT') THEN
+    RAISE insufficient_privilege USING MESSAGE = 'the dispatcher can set state only to cancelled';
+  END IF;
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER limit_dispatcher BEFORE UPDATE ON orders
+  FOR EACH ROW WHEN (NEW.state NOT IN (OLD.state, 'cancelled'))
+  EXECUTE FUNCTION limit_dispatcher();
+
 CREATE FUNCTION follow_order_change() RETURNS trigger
   LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE

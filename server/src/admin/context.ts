@@ -1,4 +1,4 @@
-import { type Database, openDatabase } from '../database';
+import { type Database, openDatabase, type Sql } from '../database';
 import { readStorageSettings, type StorageSettings } from '../settings';
 
 /** Runs a command's work on the database that the settings name, then closes it. */
@@ -12,6 +12,10 @@ export async function withDatabase<T>(
   } finally {
     await db.close();
   }
+}
+
+export function withTransaction<T>(work: (tx: Sql) => Promise<T>): Promise<T> {
+  return withDatabase((db) => db.transaction(work));
 }
 
 export function print(line: string): void {

@@ -1,7 +1,7 @@
 import type { Role } from '@pannier/domain';
 
 import type { Sql } from '../database';
-import { hashSecret, plainPasswordCode, randomPasswordCode } from './passwords';
+import { hashPassword, hashPasswordCode, randomPasswordCode } from './passwords';
 import { endSession } from './sessions';
 
 export const PASSWORD_CODE_LIFE_DAYS = 7;
@@ -15,7 +15,7 @@ export interface NewAccount {
 export async function createAccount(tx: Sql, role: Role, password?: string): Promise<NewAccount> {
   const { id } = await tx.one<{ id: string }>(
     'INSERT INTO accounts (role, password_hash) VALUES ($1, $2) RETURNING id',
-    [role, password ? await hashSecret(password) : null],
+    [role, password ? await hashPassword(password) : null],
   );
   return password ? { id } : { id, passwordCode: await issuePasswordCode(tx, id) };
 }
@@ -27,7 +27,7 @@ export async function issuePasswordCode(tx: Sql, accountId: string): Promise<str
     `UPDATE accounts
         SET password_code_hash = $2, password_code_expires_at = now() + $3 * interval '1 day'
       WHERE id = $1`,
-    [accountId, await hashSecret(plainPasswordCode(code)), PASSWORD_CODE_LIFE_DAYS],
+    [accountId, hashPasswordCode(code), PASSWORD_CODE_LIFE_DAYS],
   );
   await tx.run(
     'DELETE FROM sign_in_challenges WHERE account_id = $1 AND new_password_hash IS NOT NULL',
@@ -38,10 +38,20 @@ export async function issuePasswordCode(tx: Sql, accountId: string): Promise<str
 
 /** Signs the account out and stops it from signing in. */
 export async function disableAccount(tx: Sql, accountId: string): Promise<void> {
+  await signOut(tx, accountId);
   await tx.run('UPDATE accounts SET disabled_at = coalesce(disabled_at, now()) WHERE id = $1', [
     accountId,
   ]);
-  await signOut(tx, accountId);
+}
+
+export async function enableAccount(tx: Sql, accountId: string): Promise<void> {
+  await tx.run('UPDATE accounts SET disabled_at = NULL WHERE id = $1', [accountId]);
+}
+
+export async function unlockAccount(tx: Sql, accountId: string): Promise<void> {
+  await tx.run('UPDATE accounts SET wrong_codes = 0, locked_until = NULL WHERE id = $1', [
+    accountId,
+  ]);
 }
 
 export async function signOut(tx: Sql, accountId: string): Promise<void> {

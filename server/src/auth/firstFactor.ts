@@ -5,7 +5,6 @@ import { keyedFingerprint } from '../hashing';
 import type { App } from '../http';
 import { toE164 } from '../phoneNumbers';
 import type { Recipient } from './codeDelivery';
-import { secretMatches } from './passwords';
 import { countPasswordAttempt, forgetPasswordAttempts, refundPasswordAttempt } from './throttle';
 
 interface Candidate extends Recipient {
@@ -19,8 +18,8 @@ interface Candidate extends Recipient {
 interface Attempt {
   claim: Claim;
   sourceAddress: string;
-  secret: string;
-  against: 'passwordHash' | 'passwordCodeHash';
+  /** Also called, with nobody, when the claim names no account. */
+  proves: (candidate?: Candidate) => Promise<boolean> | boolean;
 }
 
 export function isEmail(identifier: string): boolean {
@@ -28,7 +27,7 @@ export function isEmail(identifier: string): boolean {
 }
 
 /** The stored forms that an identifier can stand for: a national number has one per country. */
-async function readings(sql: Sql, identifier: string): Promise<string[]> {
+export async function identifierReadings(sql: Sql, identifier: string): Promise<string[]> {
   if (isEmail(identifier)) return [identifier.toLowerCase()];
   const zones = await sql.rows<{ country: string }>('SELECT DISTINCT country FROM zones');
   const numbers = zones.flatMap(({ country }) => toE164(identifier, country) ?? []);
@@ -38,9 +37,9 @@ async function readings(sql: Sql, identifier: string): Promise<string[]> {
 /** The account that the claim and secret open. An unknown account costs the same as a known one. */
 export async function checkFirstFactor(
   { db, settings }: App,
-  { claim, sourceAddress, secret, against }: Attempt,
+  { claim, sourceAddress, proves }: Attempt,
 ): Promise<Candidate | undefined> {
-  const identifiers = await readings(db, claim.identifier);
+  const identifiers = await identifierReadings(db, claim.identifier);
   const throttleKey = (identifier: string): string =>
     keyedFingerprint(settings.APP_SECRET, identifier, sourceAddress);
   await countPasswordAttempt(db, identifiers.map(throttleKey));
@@ -56,9 +55,9 @@ export async function checkFirstFactor(
       ORDER BY role DESC`,
     [identifiers, claim.role],
   );
-  if (candidates.length === 0) await secretMatches(secret, null);
+  if (candidates.length === 0) await proves();
   for (const candidate of candidates) {
-    if (!(await secretMatches(secret, candidate[against]))) continue;
+    if (!(await proves(candidate))) continue;
     await forgetPasswordAttempts(db, throttleKey(candidate.foundBy));
     await refundPasswordAttempt(db, identifiers.map(throttleKey));
     return candidate;

@@ -16,7 +16,7 @@ import { signOut } from './accounts';
 import { resendCode, startChallenge, verifyCode } from './challenges';
 import type { Channel } from './codeDelivery';
 import { checkFirstFactor, isEmail } from './firstFactor';
-import { hashSecret, plainPasswordCode } from './passwords';
+import { hashPassword, hashPasswordCode, passwordMatches } from './passwords';
 
 // Each of these requests costs a password hash.
 const config = { access: 'public', rateLimit: { max: 600 } } as const;
@@ -40,8 +40,7 @@ export function registerAuthRoutes(app: App): void {
       const account = await checkFirstFactor(app, {
         claim: body,
         sourceAddress: ip,
-        secret: body.password,
-        against: 'passwordHash',
+        proves: (candidate) => passwordMatches(body.password, candidate?.passwordHash),
       });
       if (account) return startChallenge(app, account, preferredChannel(body));
       const message = 'These details do not match an account. Check them and try again.';
@@ -63,14 +62,18 @@ export function registerAuthRoutes(app: App): void {
       const account = await checkFirstFactor(app, {
         claim: body,
         sourceAddress: ip,
-        secret: plainPasswordCode(body.passwordCode),
-        against: 'passwordCodeHash',
+        proves: (candidate) => candidate?.passwordCodeHash === hashPasswordCode(body.passwordCode),
       });
       if (!account) {
         const message = 'That code does not match this account, or it has expired.';
         throw new ApiError(422, 'wrong_credentials', message);
       }
-      return startChallenge(app, account, preferredChannel(body), await hashSecret(body.password));
+      return startChallenge(
+        app,
+        account,
+        preferredChannel(body),
+        await hashPassword(body.password),
+      );
     },
   );
 

@@ -15,7 +15,12 @@ const secureUrl = z
 
 const path = z.string().overwrite((typed) => resolve(typed));
 
-const GATEWAY_URLS = [
+function wholeNumber(least: number, most: number): z.ZodCoercedNumber {
+  const error = `must be a whole number from ${least} to ${most}`;
+  return z.coerce.number(error).int(error).min(least, error).max(most, error);
+}
+
+export const GATEWAY_URLS = [
   'SMS_GATEWAY_URL',
   'PUSH_GATEWAY_URL',
   'CALL_GATEWAY_URL',
@@ -25,7 +30,7 @@ const GATEWAY_URLS = [
 /** What the admin commands need. */
 const storageSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).max(200).default(10),
+  DATABASE_POOL_SIZE: wholeNumber(2, 200).default(10),
   DATA_DIR: path.prefault('.data'),
   MAP_FILE: path.optional(),
 });
@@ -33,7 +38,7 @@ const storageSchema = z.object({
 const settingsSchema = storageSchema
   .extend({
     HOST: z.string().default('127.0.0.1'),
-    PORT: z.coerce.number().int().min(0).max(65_535).default(8443),
+    PORT: wholeNumber(0, 65_535).default(8443),
     PUBLIC_URL: secureUrl.overwrite((address) => address.replace(/\/+$/, '')),
     APP_SECRET: z.string().min(32, 'must have at least 32 characters'),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
@@ -51,6 +56,14 @@ const settingsSchema = storageSchema
       .optional(),
     ON_CALL_PHONE: z.e164('must be a number such as +31612345678').optional(),
     ON_CALL_EMAIL: z.email('must be an e-mail address').optional(),
+    ACCOUNT_HELP: z.string().max(300).optional(),
+    PRIVACY_URL: secureUrl.optional(),
+    METRICS_TOKEN: z.string().min(16, 'must have at least 16 characters').optional(),
+    PING_RETENTION_DAYS: wholeNumber(1, 3650).default(30),
+    // At least as long as a tracking link works.
+    PHOTO_RETENTION_DAYS: wholeNumber(2, 3650).default(30),
+    CUSTOMER_RETENTION_DAYS: wholeNumber(2, 3650).default(90),
+    LEDGER_RETENTION_YEARS: wholeNumber(1, 30).default(7),
   })
   .superRefine((settings, context) => {
     const demand = (name: keyof typeof settings, message: string): void => {
