@@ -18,7 +18,7 @@ const DWELLING_WORD =
 const NUMBER_WORD = /^(no|nr|n°|nº|n\.º|#)\.?$/iu;
 const NUMBER_SUFFIX = /^(bis|ter|hs|esq|dto|[a-z]|[-–/])\.?$/iu;
 const STREET_ORDINAL = /^\d+(st|nd|rd|th)$/i;
-const POSTCODE_LETTERS = /^\p{Lu}{1,3}$/u;
+const POSTCODE_WITH_LETTERS = /^\d{4} [A-Z]{2}$/;
 const HAS_DIGIT = /\p{N}/u;
 
 /** Whether a word helps to find one home on a street, judged by the words on either side. */
@@ -28,7 +28,8 @@ function pinsDownHome(word: string, before = '', after = ''): boolean {
   if (DWELLING_WORD.test(word)) return after.length <= 2 || HAS_DIGIT.test(after);
   if (DWELLING_WORD.test(before)) return word.length <= 2;
   if (/^floor$/i.test(after)) return true;
-  return HAS_DIGIT.test(before) && (NUMBER_SUFFIX.test(word) || POSTCODE_LETTERS.test(word));
+  if (POSTCODE_WITH_LETTERS.test(`${before} ${word}`)) return true;
+  return HAS_DIGIT.test(before) && NUMBER_SUFFIX.test(word);
 }
 
 export interface MaskedAddress {
