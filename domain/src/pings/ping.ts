@@ -9,7 +9,13 @@ export const IDLE_PING_INTERVAL_S = 60;
 /** A fix that states a worse accuracy than this decides nothing. */
 export const WORST_USABLE_ACCURACY_M = 50;
 
-/** Phones report an unknown heading, speed or accuracy as null or as a negative number. */
+/** An iPhone marks coordinates that mean nothing with a negative accuracy. */
+export function isUsableAccuracy(accuracyM: number | null | undefined): boolean {
+  const stated = accuracyM ?? 0;
+  return stated >= 0 && stated <= WORST_USABLE_ACCURACY_M;
+}
+
+/** Phones report an unknown heading or speed as null or as a negative number. */
 export const pingSchema = pointSchema.extend({
   heading: z.number().nullish(),
   /** Metres a second. */

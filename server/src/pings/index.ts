@@ -1,3 +1,56 @@
-import type { App } from '../http';
+import { EventEmitter } from 'node:events';
 
-export function registerPings(_app: App): void {}
+import { DONE, doneSchema, pingBatchSchema } from '@pannier/domain';
+
+import { caller } from '../auth';
+import { batched } from '../database';
+import type { App } from '../http';
+import { makeComingPingDays } from './days';
+import { type RiderPings, storePings } from './storage';
+
+export { dropOldPingDays } from './days';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    /** For work that only the receiving server does. Every server hears `position` on the bus. */
+    pings: EventEmitter<{ moved: [riderIds: string[]] }>;
+  }
+}
+
+const MAKE_DAYS_EVERY_S = 3600;
+const LARGEST_LIVE_BATCH = 10;
+const BACKLOGS_PER_STATEMENT = 20;
+
+export function registerPings(app: App): void {
+  const { db, bus } = app;
+  app.decorate('pings', new EventEmitter());
+  app.addHook('onReady', () => makeComingPingDays(db));
+  app.jobs.every('pings.make_days', MAKE_DAYS_EVERY_S, () => makeComingPingDays(db));
+
+  async function storeAndAnnounce(batches: RiderPings[]): Promise<void> {
+    const moved = await storePings(db, batches);
+    for (const riderId of moved) bus.publish('position', riderId);
+    app.pings.emit('moved', moved);
+  }
+  // Phones that come back into signal have a queue of their own, so live markers never wait.
+  const storeLive = batched(storeAndAnnounce);
+  const storeBacklog = batched(storeAndAnnounce, BACKLOGS_PER_STATEMENT);
+
+  app.post(
+    '/pings',
+    {
+      config: { access: 'rider' },
+      schema: {
+        summary: "Report the rider's positions",
+        body: pingBatchSchema,
+        response: { 200: doneSchema },
+      },
+    },
+    async (request) => {
+      const { pings } = request.body;
+      const store = pings.length > LARGEST_LIVE_BATCH ? storeBacklog : storeLive;
+      await store({ riderId: caller(request).accountId, pings });
+      return DONE;
+    },
+  );
+}

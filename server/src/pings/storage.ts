@@ -1,0 +1,82 @@
+import { isUsableAccuracy, type Ping, SECOND_MS } from '@pannier/domain';
+
+import type { Sql } from '../database';
+
+const MAX_HEADING = 360;
+const MAX_SPEED_M_S = 150;
+const MAX_ACCURACY_M = 1_000_000;
+
+export interface RiderPings {
+  riderId: string;
+  pings: Ping[];
+}
+
+/** A reading that no sensor means is unknown. Rounding keeps the rest within a `real`. */
+function reading(value: number | null | undefined, max: number): number | undefined {
+  const plausible = typeof value === 'number' && value >= 0 && value <= max;
+  return plausible ? Math.round(value * 100) / 100 : undefined;
+}
+
+function toRow(rider: string, ping: Ping): object {
+  return {
+    rider,
+    sent: Date.parse(ping.at) / SECOND_MS,
+    claimed: Date.parse(ping.correctedAt ?? ping.at) / SECOND_MS,
+    lat: ping.lat,
+    lng: ping.lng,
+    heading: reading(ping.heading, MAX_HEADING),
+    speed: reading(ping.speed, MAX_SPEED_M_S),
+    accuracy: reading(ping.accuracy, MAX_ACCURACY_M),
+    usable: isUsableAccuracy(ping.accuracy),
+  };
+}
+
+// Both inserts are sorted, and the second needs all of the first. Servers therefore take their
+// locks in one sequence, and cannot deadlock.
+const STORE_PINGS = `
+  WITH stored AS (
+    INSERT INTO location_pings
+      (rider_id, corrected_at, at, lat, lng, heading, speed, accuracy, usable)
+    SELECT rider, least(to_timestamp(claimed), now()), to_timestamp(sent),
+           lat, lng, heading, speed, accuracy, usable
+      FROM json_to_recordset($1) AS fix (
+             rider uuid, sent float8, claimed float8, lat float8, lng float8,
+             heading real, speed real, accuracy real, usable boolean)
+     WHERE CASE WHEN to_timestamp(claimed) > now()
+                THEN NOT is_repeated_ping(rider, to_timestamp(sent))
+                ELSE utc_day(to_timestamp(claimed)) IN (SELECT day FROM ping_days WHERE open) END
+     ORDER BY 1, 2, 3
+        ON CONFLICT DO NOTHING
+    RETURNING *
+  ), newest AS MATERIALIZED (
+    SELECT DISTINCT ON (rider_id) * FROM stored WHERE usable
+     ORDER BY rider_id, corrected_at DESC, at DESC
+  ), placed AS (
+    INSERT INTO rider_positions AS known (rider_id, lat, lng, heading, speed, at)
+    SELECT rider_id, lat, lng, heading, speed, corrected_at
+      FROM unnest($2::uuid[]) AS heard (rider_id) FULL JOIN newest USING (rider_id)
+     ORDER BY rider_id
+        ON CONFLICT (rider_id) DO UPDATE
+       SET heard_at = now(),
+           (lat, lng, heading, speed, at) = (
+             VALUES (known.lat, known.lng, known.heading, known.speed, known.at),
+                    (excluded.lat, excluded.lng, excluded.heading, excluded.speed, excluded.at)
+              ORDER BY 5 DESC NULLS LAST LIMIT 1)
+    RETURNING rider_id, at
+  )
+  SELECT to_json(ARRAY(
+    SELECT rider_id FROM (
+      SELECT rider_id, at FROM placed INTERSECT SELECT rider_id, corrected_at FROM newest
+    ) moved
+  )) AS moved`;
+
+/** Stores many riders' pings in one statement, and names the riders who have a newer position. */
+export async function storePings(sql: Sql, batches: RiderPings[]): Promise<string[]> {
+  const rows = batches.flatMap(({ riderId, pings }) => pings.map((ping) => toRow(riderId, ping)));
+  const riderIds = [...new Set(batches.map((batch) => batch.riderId))];
+  const { moved } = await sql.one<{ moved: string[] }>(STORE_PINGS, [
+    JSON.stringify(rows),
+    riderIds,
+  ]);
+  return moved;
+}
