@@ -77,7 +77,7 @@ export async function buildApp(services: Services): Promise<App> {
 
   // Fastify runs onClose hooks last to first: jobs stop, then the subjects, then the database.
   app.addHook('onClose', () => db.close());
-  await registerHeaders(app, transport);
+  registerHeaders(app, transport);
   registerAccess(app);
   await registerLimits(app);
   await registerRealtime(app);

@@ -3,7 +3,9 @@ import { registerOrderFeed } from './feed';
 import { registerOrderJobs } from './jobs';
 import { registerOrderRoutes } from './routes';
 
-export { completeDelivery } from './proof';
+export { checkPin, completeDelivery } from './proof';
+export { belongsTo, onceAccepted } from './queries';
+export { refusal } from './refusals';
 export * from './rows';
 export { moveOrder } from './steps';
 

@@ -46,10 +46,10 @@ function pinRefused(triesLeft: number): ApiError {
   return new ApiError(422, 'wrong_pin', message, { triesLeft });
 }
 
-async function checkPin(
+export async function checkPin(
   tx: Sql,
   order: OrderRow,
-  attempt: ProofAttempt,
+  attempt: Pick<ProofAttempt, 'pin' | 'fingerprint'>,
 ): Promise<ApiError | undefined> {
   if (order.wrongPinTries.length >= MAX_WRONG_PINS) return pinRefused(0);
   if (attempt.pin === order.deliveryPin) return undefined;
