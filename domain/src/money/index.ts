@@ -1,1 +1,6 @@
+export * from './calendar';
+export * from './earnings';
 export * from './format';
+export * from './history';
+export * from './payout';
+export * from './typedAmount';

@@ -1,3 +1,13 @@
 import type { App } from '../http';
+import { registerEarningsFeed } from './feed';
+import { registerEarningsRoutes } from './routes';
+import { registerSettlement } from './settlement';
 
-export function registerEarnings(_app: App): void {}
+export { addAdjustment, readBalance } from './ledger';
+export { payOutClosingBalance } from './payouts';
+
+export function registerEarnings(app: App): void {
+  registerEarningsRoutes(app);
+  registerSettlement(app);
+  registerEarningsFeed(app);
+}
