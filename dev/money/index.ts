@@ -1,0 +1,3 @@
+export * from './pastDeliveries';
+export * from './payoutProvider';
+export * from './seedHistory';

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect } from 'vitest';
+
+import { createPayoutProvider, type ProviderMode } from '../../../dev/money';
+import { createWorld } from '../harness';
+
+export const DISPATCHER_INSERT = `INSERT INTO transactions (platform_ref, rider_id, type, amount, order_id)
+                                  VALUES ($1, $2, $3, $4, $5)`;
+
+/** A world with a payout provider, and ways to give riders money. */
+export async function createLedgerWorld(options = {}) {
+  const provider = createPayoutProvider();
+  const world = await createWorld({ gateways: { payout: provider }, ...options });
+
+  const credit = (riderId, type, amount, { orderId = null, ref = randomUUID() } = {}) =>
+    world.db.run(DISPATCHER_INSERT, [ref, riderId, type, amount, orderId]);
+
+  async function riderWith(balance: number, mode: ProviderMode = 'pay', details = {}) {
+    const rider = await world.rider(details);
+    if (balance) await credit(rider.id, 'bonus', balance);
+    const providerWill = (next: ProviderMode) => provider.modeByRider.set(rider.id, next);
+    providerWill(mode);
+    return {
+      ...rider,
+      providerWill,
+      earnings: async () => (await rider.get('/earnings')).body,
+      withdraw: (amount, headers?) => rider.post('/payouts', { amount }, headers),
+      calls: () => provider.calls.filter((call) => call.riderId === rider.id),
+      transfers: () => provider.transfers.filter((transfer) => transfer.riderId === rider.id),
+      pushes: () => world.gateways.push.sent.filter((push) => push.recipient === rider.id),
+    };
+  }
+
+  const payoutsOf = (riderId) =>
+    world.db.rows<any>('SELECT * FROM payouts WHERE rider_id = $1 ORDER BY requested_at', [
+      riderId,
+    ]);
+
+  /** Hurries the rider's payouts until all are paid or failed, and gives them. */
+  async function settled(riderId) {
+    await expect
+      .poll(async () => {
+        await world.hurryJobs('payout.settle');
+        return (await payoutsOf(riderId)).every((payout) => payout.settledAt);
+      })
+      .toBe(true);
+    return payoutsOf(riderId);
+  }
+
+  return { ...world, provider, credit, riderWith, payoutsOf, settled };
+}
