@@ -1,4 +1,5 @@
 export * from './client';
+export * from './commandLine';
 export * from './database';
 export * from './fixtures';
 export * from './server';
