@@ -1,0 +1,33 @@
+import type { MapInsets } from '@pannier/domain';
+
+import { mapCamera } from './mapLook';
+
+export const NO_INSETS: MapInsets = { top: 0, right: 0, bottom: 0, left: 0 };
+
+// However much is covered, this share of each side is left for what must be seen.
+const LEAST_CLEAR_SHARE = 0.15;
+
+export interface MapSize {
+  width: number;
+  height: number;
+}
+
+/** The padding around points that are fitted into view. */
+export function fitPadding(insets: MapInsets, { width, height }: MapSize): MapInsets {
+  const wanted = (edge: keyof MapInsets): number => insets[edge] + mapCamera.margin[edge];
+  const granted = (edge: keyof MapInsets, opposite: keyof MapInsets, size: number): number =>
+    wanted(edge) *
+    Math.min(1, (size * (1 - LEAST_CLEAR_SHARE)) / (wanted(edge) + wanted(opposite)));
+  return {
+    top: granted('top', 'bottom', height),
+    right: granted('right', 'left', width),
+    bottom: granted('bottom', 'top', height),
+    left: granted('left', 'right', width),
+  };
+}
+
+/** The padding whose middle is where a followed rider sits. */
+export function followPadding(insets: MapInsets, { height }: MapSize): MapInsets {
+  const clear = Math.max(0, height - insets.top - insets.bottom);
+  return { ...insets, top: insets.top + clear * (2 * mapCamera.followDrop - 1) };
+}

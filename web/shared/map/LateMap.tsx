@@ -1,0 +1,56 @@
+import { Component, lazy, type ReactElement, Suspense } from 'react';
+
+import { palettes } from '../../../src/design-system';
+import { NO_INSETS } from '../../../src/design-system/mapFraming';
+import { baseMapColors } from '../../../src/design-system/mapLook';
+import type { MapCanvasProps } from './MapCanvas';
+
+const MapCanvas = lazy(async () => ({ default: (await import('./MapCanvas')).MapCanvas }));
+
+/**
+ * Fills its positioned parent with a map. maplibre is large, so it loads after the page, and the
+ * page goes on working when it does not load or finds no WebGL.
+ */
+export class LateMap extends Component<MapCanvasProps, { failed: boolean }> {
+  override state = { failed: false };
+
+  static getDerivedStateFromError(): { failed: boolean } {
+    return { failed: true };
+  }
+
+  override render(): ReactElement {
+    const { scheme, insets = NO_INSETS } = this.props;
+    return (
+      <div
+        style={{
+          position: 'absolute',
+          inset: 0,
+          overflow: 'hidden',
+          isolation: 'isolate',
+          background: baseMapColors[scheme].ground,
+        }}
+      >
+        {this.state.failed ? (
+          <p
+            style={{
+              position: 'absolute',
+              ...insets,
+              display: 'grid',
+              placeItems: 'center',
+              margin: 16,
+              textAlign: 'center',
+              font: '14px/20px system-ui, sans-serif',
+              color: palettes[scheme].muted,
+            }}
+          >
+            The map can’t be shown here. Everything else still works.
+          </p>
+        ) : (
+          <Suspense>
+            <MapCanvas {...this.props} />
+          </Suspense>
+        )}
+      </div>
+    );
+  }
+}
