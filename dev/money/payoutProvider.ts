@@ -15,8 +15,8 @@ export const DECLINE_REASON = 'Your bank declined the transfer.';
 export interface PayoutProvider extends PayoutGateway {
   /** Applies to every payout that is not settled yet. */
   mode: ProviderMode;
-  /** Takes the place of `mode` for these riders. */
-  modeByRider: Map<string, ProviderMode>;
+  /** Takes the place of `mode` for a payout or a rider, by id. */
+  modeFor: Map<string, ProviderMode>;
   /** Every call, repeats included. */
   calls: PayoutRequest[];
   /** The money that has left. */
@@ -28,12 +28,12 @@ export function createPayoutProvider({ answerAfterMs = 0 } = {}): PayoutProvider
   const settled = new Map<string, PayoutAnswer>();
   const provider: PayoutProvider = {
     mode: 'pay',
-    modeByRider: new Map(),
+    modeFor: new Map(),
     calls: [],
     transfers: [],
     async pay(payout) {
       const { payoutId, riderId } = payout;
-      const mode = provider.modeByRider.get(riderId) ?? provider.mode;
+      const mode = provider.modeFor.get(payoutId) ?? provider.modeFor.get(riderId) ?? provider.mode;
       provider.calls.push(payout);
       if (!settled.has(payoutId) && mode === 'fail') {
         settled.set(payoutId, { status: 'failed', reason: DECLINE_REASON });

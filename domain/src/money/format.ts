@@ -36,7 +36,7 @@ export function formatMoneyChange(minorUnits: number, currency: string): string 
 
 /** What stands before an amount: "€", "$", "KWD". */
 export function currencySign(currency: string): string {
-  return formatMoney(0, currency).replace(/[\d.\s]/g, '');
+  return formatMoney(0, currency).replace(/\s*[\d.]+$/, '');
 }
 
 /** An amount as it is typed into a field: "1250.00". */

@@ -31,7 +31,7 @@ function bareNumber(text: string, currency: string): string | undefined {
     .replace(/['’٬]/g, ' ');
   const [, before, number, after] =
     /^([^\d.,]*)([\d.,](?:[\d., ]*[\d.,])?)(\D*)$/.exec(plain) ?? [];
-  const sign = currencySign(currency);
+  const sign = currencySign(currency).normalize('NFKC');
   // People write "$" for the dollar or peso that shows as "CA$" or "MX$".
   const names = ['', currency, sign, sign.replace(/[A-Z]/g, '')];
   return [before, after].every((name) => names.includes(name?.trim() ?? '')) ? number : undefined;

@@ -8,10 +8,29 @@ import { createWorld } from '../harness';
 export const DISPATCHER_INSERT = `INSERT INTO transactions (platform_ref, rider_id, type, amount, order_id)
                                   VALUES ($1, $2, $3, $4, $5)`;
 
+/** A time zone in which no test runs across midnight. */
+export function whereItIsNoon() {
+  const hoursBehind = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+}
+
+/** Follows `nextBefore` to the end. The address ends in `?` or `&`. */
+export async function readAllPages(rider, address: string) {
+  const pages = [(await rider.get(address)).body];
+  while (pages.at(-1).nextBefore) {
+    pages.push((await rider.get(`${address}before=${pages.at(-1).nextBefore}`)).body);
+  }
+  return pages;
+}
+
 /** A world with a payout provider, and ways to give riders money. */
 export async function createLedgerWorld(options = {}) {
   const provider = createPayoutProvider();
-  const world = await createWorld({ gateways: { payout: provider }, ...options });
+  const world = await createWorld({
+    gateways: { payout: provider },
+    zone: { timezone: whereItIsNoon() },
+    ...options,
+  });
 
   const credit = (riderId, type, amount, { orderId = null, ref = randomUUID() } = {}) =>
     world.db.run(DISPATCHER_INSERT, [ref, riderId, type, amount, orderId]);
@@ -19,7 +38,7 @@ export async function createLedgerWorld(options = {}) {
   async function riderWith(balance: number, mode: ProviderMode = 'pay', details = {}) {
     const rider = await world.rider(details);
     if (balance) await credit(rider.id, 'bonus', balance);
-    const providerWill = (next: ProviderMode) => provider.modeByRider.set(rider.id, next);
+    const providerWill = (next: ProviderMode) => provider.modeFor.set(rider.id, next);
     providerWill(mode);
     return {
       ...rider,
@@ -37,12 +56,13 @@ export async function createLedgerWorld(options = {}) {
       riderId,
     ]);
 
-  /** Hurries the rider's payouts until all are paid or failed, and gives them. */
-  async function settled(riderId) {
+  /** Hurries the rider's payouts until all, or the one named, are paid or failed. */
+  async function settled(riderId, payoutId?) {
     await expect
       .poll(async () => {
         await world.hurryJobs('payout.settle');
-        return (await payoutsOf(riderId)).every((payout) => payout.settledAt);
+        const awaited = (await payoutsOf(riderId)).filter(({ id }) => id === (payoutId ?? id));
+        return awaited.every((payout) => payout.settledAt);
       })
       .toBe(true);
     return payoutsOf(riderId);
