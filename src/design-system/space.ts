@@ -8,5 +8,6 @@ export const sizes = {
   /** The height of a screen's main action. */
   action: 56,
   header: 56,
+  tabBar: 60,
   tile: 44,
 } as const;

@@ -1,5 +1,6 @@
 /** Sizes and line heights in points. The face is always the system's. */
 export const typeScale = {
+  giant: { size: 48, lineHeight: 56, weight: 700 },
   display: { size: 36, lineHeight: 44, weight: 700 },
   title: { size: 24, lineHeight: 32, weight: 700 },
   heading: { size: 20, lineHeight: 28, weight: 700 },

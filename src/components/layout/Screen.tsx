@@ -16,6 +16,8 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** Off for a screen whose own list scrolls; it then gets no padding either. */
   scroll?: boolean;
+  /** When this changes, the content starts again from its top. */
+  topic?: string;
   onRefresh?: () => unknown;
   children: ReactNode;
 }
@@ -26,6 +28,7 @@ export function Screen({
   back,
   footer,
   scroll = true,
+  topic,
   onRefresh,
   children,
 }: ScreenProps): ReactElement {
@@ -55,6 +58,7 @@ export function Screen({
           )}
           {scroll ? (
             <ScrollView
+              key={topic}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
               contentContainerClassName="grow gap-4 p-gutter"

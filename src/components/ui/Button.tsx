@@ -25,6 +25,8 @@ export interface ButtonProps extends Omit<PressableProps, 'children' | 'style'> 
   icon?: IconName;
   /** Shows a spinner and takes no further press. */
   busy?: boolean;
+  /** Takes no press but keeps its look, for a moment too short to show. */
+  held?: boolean;
 }
 
 export function Button({
@@ -33,6 +35,7 @@ export function Button({
   size = VARIANTS[variant].color === 'onAccent' ? 'large' : 'regular',
   icon,
   busy = false,
+  held = false,
   disabled,
   className,
   ...rest
@@ -43,7 +46,7 @@ export function Button({
     <Pressable
       role="button"
       aria-busy={busy}
-      disabled={disabled || busy}
+      disabled={disabled || busy || held}
       className={classes(
         'flex-row items-center justify-center gap-2 rounded-card px-4 py-2 active:opacity-70',
         size === 'large' ? 'min-h-action' : 'min-h-target',

@@ -19,12 +19,15 @@ export interface IconButtonProps extends Omit<PressableProps, 'children' | 'styl
   /** Read out in place of the icon. */
   label: string;
   variant?: keyof typeof VARIANTS;
+  /** As high as a main action, to stand beside one. */
+  large?: boolean;
 }
 
 export function IconButton({
   icon,
   label,
   variant = 'plain',
+  large,
   className,
   ...rest
 }: IconButtonProps): ReactElement {
@@ -34,7 +37,8 @@ export function IconButton({
       role="button"
       aria-label={label}
       className={classes(
-        'h-target w-target items-center justify-center rounded-card active:opacity-60',
+        'items-center justify-center rounded-card active:opacity-60',
+        large ? 'h-action w-action' : 'h-target w-target',
         ground,
         rest.disabled && 'opacity-40',
         className,

@@ -1,26 +1,16 @@
-import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Children, Fragment, isValidElement, type ReactElement } from 'react';
 
+import { Captioned, type CaptionedProps } from './Captioned';
 import { Card } from './Card';
 import { Divider } from './Divider';
-import { Text } from './Text';
 
-export interface RowGroupProps {
-  title?: string;
-  /** Small print under the rows. */
-  note?: string;
+export interface RowGroupProps extends CaptionedProps {
   role?: 'radiogroup';
-  children: ReactNode;
 }
 
 export function RowGroup({ title, note, role, children }: RowGroupProps): ReactElement {
   return (
-    <View className="gap-2">
-      {title !== undefined && (
-        <Text role="heading" variant="label" color="muted">
-          {title}
-        </Text>
-      )}
+    <Captioned title={title} note={note}>
       <Card flush role={role} aria-label={role && title}>
         {Children.toArray(children)
           .filter(isValidElement)
@@ -31,11 +21,6 @@ export function RowGroup({ title, note, role, children }: RowGroupProps): ReactE
             </Fragment>
           ))}
       </Card>
-      {note !== undefined && (
-        <Text variant="detail" color="muted">
-          {note}
-        </Text>
-      )}
-    </View>
+    </Captioned>
   );
 }

@@ -13,6 +13,7 @@ import { TEXT_COLORS, type TextColor } from './tones';
 export const MAX_TEXT_SCALE = 2;
 
 const VARIANTS: Record<TypeStyle, string> = {
+  giant: 'text-giant',
   display: 'text-display',
   title: 'text-title',
   heading: 'text-heading',

@@ -1,0 +1,1 @@
+export { RiderTabs as default } from '@/src/components/shell';

@@ -1,0 +1,3 @@
+export * from './CodeScreen';
+export * from './SetPasswordScreen';
+export * from './SignInScreen';

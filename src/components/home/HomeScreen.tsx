@@ -1,0 +1,27 @@
+import { type ReactElement, useReducer } from 'react';
+
+import { Screen } from '@/src/components/layout';
+import { LocationBanner, NotificationsBanner } from '@/src/components/permissions';
+import { useOrders, useRider } from '@/src/store';
+
+import { DutySwitch } from './DutySwitch';
+import { OrderQueue } from './OrderQueue';
+
+export function HomeScreen(): ReactElement {
+  const rider = useRider();
+  const { refresh } = useOrders();
+  const [refusals, bringBannerIntoView] = useReducer((count: number) => count + 1, 0);
+  const onDuty = rider?.onDuty ?? false;
+  return (
+    <Screen
+      title="Home"
+      topic={String(refusals)}
+      onRefresh={refresh}
+      footer={<DutySwitch onDuty={onDuty} onLocationNeeded={bringBannerIntoView} />}
+    >
+      <LocationBanner />
+      <NotificationsBanner />
+      <OrderQueue onDuty={onDuty} />
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { formatDistance, isOnBoard, type Order } from '@pannier/domain';
+import type { ReactElement } from 'react';
+
+import { StopCard } from './StopCard';
+
+interface PickupCardProps {
+  order: Order;
+}
+
+function captionFor({ state, distanceToStoreM }: Order): string {
+  if (isOnBoard(state)) return 'Collected from';
+  if (state === 'at_store' || distanceToStoreM === null) return 'Collect from';
+  return `Collect from · ${formatDistance(distanceToStoreM)} away`;
+}
+
+export function PickupCard({ order }: PickupCardProps): ReactElement {
+  const current = order.state === 'accepted' || order.state === 'at_store';
+  return (
+    <StopCard
+      icon="storefront"
+      caption={captionFor(order)}
+      name={order.storeName}
+      address={order.storeAddress}
+      notes={current ? order.pickupNotes : null}
+      current={current}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { formatDistance, formatMoney, isOnBoard, type Order } from '@pannier/domain';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card, IconTile, Text } from '@/src/components/ui';
+
+import { DueLine } from './DueLine';
+import { OfferTimer } from './OfferTimer';
+import { OrderBadges } from './OrderBadges';
+
+export interface QueueCardProps {
+  order: Order;
+}
+
+export function QueueCard({ order }: QueueCardProps): ReactElement {
+  const router = useRouter();
+  const offered = order.state === 'offered';
+  const onBoard = isOnBoard(order.state);
+  const distanceM = order.tripDistanceM + (onBoard ? 0 : (order.distanceToStoreM ?? 0));
+  return (
+    <Card highlighted={!offered} onPress={() => router.navigate(`/orders/${order.id}`)}>
+      <View className="flex-row gap-3">
+        <IconTile icon={onBoard ? 'bag-check' : 'storefront'} solid={!offered} />
+        <View className="flex-1">
+          <View className="flex-row items-start gap-3">
+            <Text variant="subheading" numberOfLines={2} className="flex-1">
+              {order.storeName}
+            </Text>
+            <Text variant="subheading" tabular maxFontSizeMultiplier={1.4}>
+              {formatMoney(order.basePay, order.currency)}
+            </Text>
+          </View>
+          <Text variant="detail" color="muted">
+            {formatDistance(distanceM)} · to {order.dropArea}
+          </Text>
+        </View>
+      </View>
+      <OrderBadges order={order} withState={!offered} />
+      <DueLine dueAt={order.dueAt} />
+      {offered && <OfferTimer expiresAt={order.offerExpiresAt} />}
+    </Card>
+  );
+}

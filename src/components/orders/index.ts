@@ -1,0 +1,5 @@
+export * from './NextAction';
+export * from './OrderDetail';
+export * from './OrderGate';
+export * from './QueueCard';
+export * from './StopCard';

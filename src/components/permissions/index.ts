@@ -1,0 +1,4 @@
+export * from './LocationBanner';
+export * from './NotificationsBanner';
+export * from './PermissionCheck';
+export * from './PermissionsScreen';

@@ -1,0 +1,48 @@
+import { type BottomTabNavigationOptions, Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, usePalette } from '@/src/components/ui';
+import { sizes, typeScale } from '@/src/design-system';
+import { useRequestedScreen } from '@/src/hooks/useRequestedScreen';
+
+type TabIcon = 'home' | 'time' | 'wallet' | 'chatbubbles' | 'person';
+
+function tab(title: string, icon: TabIcon): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? icon : `${icon}-outline`}
+        size={24}
+        color={focused ? 'accent' : 'muted'}
+      />
+    ),
+  };
+}
+
+export function RiderTabs(): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  useRequestedScreen();
+  const { size, lineHeight, weight } = typeScale.caption;
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: palette.muted,
+        tabBarLabelPosition: 'below-icon',
+        // Five labels share 320 points. On iOS a long press shows one enlarged.
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { fontSize: size, lineHeight, fontWeight: weight, marginHorizontal: -5 },
+        tabBarStyle: { height: sizes.tabBar + insets.bottom, paddingTop: 2 },
+      }}
+    >
+      <Tabs.Screen name="index" options={tab('Home', 'home')} />
+      <Tabs.Screen name="history" options={tab('History', 'time')} />
+      <Tabs.Screen name="earnings" options={tab('Earnings', 'wallet')} />
+      <Tabs.Screen name="support" options={tab('Support', 'chatbubbles')} />
+      <Tabs.Screen name="profile" options={tab('Profile', 'person')} />
+    </Tabs>
+  );
+}

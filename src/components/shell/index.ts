@@ -1,0 +1,2 @@
+export * from './GuardedStack';
+export * from './RiderTabs';

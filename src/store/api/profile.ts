@@ -1,0 +1,26 @@
+import {
+  type DeletionRequest,
+  deletionRequestSchema,
+  type Operator,
+  operatorSchema,
+  type ProfileChange,
+  type Rider,
+  riderSchema,
+} from '@pannier/domain';
+
+import { api } from './api';
+
+export const { useGetOperatorQuery, useChangeProfileMutation, useRequestDeletionMutation } =
+  api.injectEndpoints({
+    endpoints: (build) => ({
+      getOperator: build.query<Operator, void>({
+        query: () => ({ url: '/operator', reply: operatorSchema }),
+      }),
+      changeProfile: build.mutation<Rider, ProfileChange>({
+        query: (body) => ({ url: '/me', method: 'PATCH', body, reply: riderSchema }),
+      }),
+      requestDeletion: build.mutation<DeletionRequest, void>({
+        query: () => ({ url: '/deletion', method: 'POST', reply: deletionRequestSchema }),
+      }),
+    }),
+  });
