@@ -67,6 +67,18 @@ export const caseFileSchema = z.object({
   /** An erased rider has no phone number. */
   rider: riderSchema.extend({ phone: z.string().nullable() }),
   balance: z.number(),
+  /** The payout that the ticket is about. The provider knows it by its id. */
+  payout: z
+    .object({
+      id: idSchema,
+      amount: z.number(),
+      fee: z.number(),
+      status: z.enum(['requested', 'processing', 'paid', 'failed']),
+      providerRef: z.string().nullable(),
+      failureReason: z.string().nullable(),
+      requestedAt: instantSchema,
+    })
+    .nullable(),
   /** The rider's latest position. Agents see it only until the ticket is closed. */
   position: sightingSchema.nullable(),
   /** The position that came with an emergency alert. */

@@ -1,0 +1,4 @@
+export * from './messages';
+export * from './opening';
+export * from './queries';
+export * from './words';
