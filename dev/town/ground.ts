@@ -24,7 +24,7 @@ export function locate([column, row]: Cell): Point {
   const y = row + 0.12 * Math.sin(row * 1.5);
   const nearRiver = Math.exp(-(((row - SOUTH_BANK) / 8) ** 2));
   const meander = (1.5 * Math.sin(x / 3.4) + 0.3 * Math.sin(x / 1.5) * nearRiver ** 4) * nearRiver;
-  const east = x + 0.8 * Math.sin(y / 4.6) + 0.5 * Math.sin(x / 5) * Math.sin(y / 3.1);
+  const east = x - 1.1 * Math.sin(y / 4.6) + 0.5 * Math.sin(x / 5) * Math.sin(y / 3.1);
   const north = y + meander + 0.35 * Math.sin(x / 2.7) * Math.sin(y / 7);
   const [lng, lat] = ruler.offset([CENTER.lng, CENTER.lat], east * BLOCK_M, north * BLOCK_M);
   return { lat: Math.round(lat * 1e7) / 1e7, lng: Math.round(lng * 1e7) / 1e7 };

@@ -5,8 +5,8 @@ import type { ColorName, Scheme } from './colors';
 /** The base map is quiet, so that a route and its traffic are the only strong colours on it. */
 export const baseMapColors = {
   light: {
-    ground: '#EDF2F3',
-    building: '#DEE6E9',
+    ground: '#EAF0F2',
+    building: '#DBE4E7',
     buildingEdge: '#D0DBDF',
     grass: '#DCEEDC',
     park: '#CDE8CF',
@@ -14,8 +14,8 @@ export const baseMapColors = {
     water: '#A9D6E8',
     street: '#FFFFFF',
     streetEdge: '#CEDADF',
-    mainRoad: '#FFF8E1',
-    mainRoadEdge: '#DDD0A8',
+    mainRoad: '#FEF3CF',
+    mainRoadEdge: '#DCC995',
     cycleway: '#6FB094',
     rail: '#B4C3C9',
     streetName: '#45626C',

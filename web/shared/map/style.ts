@@ -34,9 +34,8 @@ export function mapStyle(
         type: 'background',
         paint: { 'background-color': baseMapColors[scheme].ground },
       },
-      ...(tileset ? baseLayers(scheme) : []),
+      ...(tileset ? [...baseLayers(scheme), ...labelLayers(scheme)] : []),
       ...sceneLayers(scheme),
-      ...(tileset ? labelLayers(scheme) : []),
     ],
   };
 }
