@@ -34,7 +34,7 @@ test('a server killed mid-call gives one transfer and no refund', async () => {
   const rider = await world.riderWith(5000);
   await world.server.app.jobs.stop();
   const scratch = mkdtempSync(join(tmpdir(), 'pannier-test-'));
-  const doomed = fork(join(import.meta.dirname, 'doomedServer.mts'), [world.databaseUrl], {
+  const doomed = fork(join(import.meta.dirname, 'doomedServer.ts'), [world.databaseUrl], {
     execArgv: ['--import', 'tsx'],
     env: { ...process.env, SCRATCH_DIR: scratch, RIDER_TOKEN: rider.token },
   });
