@@ -1,7 +1,7 @@
-import type { MapService } from './map';
+import type { MapComponent } from './map';
 import type { PhoneServices } from './phoneServices';
 
 /** Everything that the app needs from outside. An entry hands it in. */
 export interface AppServices extends PhoneServices {
-  map: MapService;
+  Map: MapComponent;
 }

@@ -1,0 +1,18 @@
+import { type Href, router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { requestedScreenOpened, useAppDispatch, useAppSelector } from '@/src/store';
+
+/** Opens the screen that a tapped push or an interrupted delivery asks for, once there is a rider. */
+export function useRequestedScreen(): void {
+  const dispatch = useAppDispatch();
+  const request = useAppSelector(({ phone, session, settings }) =>
+    session.status === 'signedIn' && !settings.firstRun ? phone.screenRequest : null,
+  );
+
+  useEffect(() => {
+    if (!request || request.opened) return;
+    dispatch(requestedScreenOpened());
+    router.navigate(request.path as Href);
+  }, [dispatch, request]);
+}

@@ -1,0 +1,33 @@
+import type { ClientEvent } from '@pannier/domain';
+import type { AxiosInstance } from 'axios';
+
+import type { PhoneServices } from '@/src/services';
+
+import type { Disk } from './disk';
+import type { Lane } from './queue/lanes';
+import type { SessionEnd } from './slices/sessionSlice';
+import type { InTurn } from './turns';
+
+/**
+ * One rider's stay on this phone. Work that outlasts it compares it with the context's, so that
+ * nothing of one rider is ever sent or shown as another's.
+ */
+export interface Session {
+  riderId: string;
+  /** Rejects while the keychain cannot be read. */
+  token(): Promise<string>;
+  end(reason: SessionEnd | null): Promise<void>;
+  lanes: Map<string, Lane>;
+  lastPingAtMs?: number;
+  sendOnSocket?: (event: ClientEvent) => boolean;
+}
+
+/** The third argument of every thunk. */
+export interface StoreContext {
+  services: PhoneServices;
+  disk: Disk;
+  http: AxiosInstance;
+  /** A step is judged only once the one before it is on disk, or has failed to get there. */
+  stepInTurn: InTurn;
+  session?: Session | undefined;
+}

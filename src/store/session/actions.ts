@@ -1,0 +1,107 @@
+import { type SignedIn, signedInSchema, type Verify } from '@pannier/domain';
+import * as z from 'zod';
+
+import { api, UNTRACKED } from '../api/api';
+import { authApi } from '../api/authApi';
+import { callServer } from '../api/transport';
+import type { Session } from '../context';
+import { diskKeys } from '../disk';
+import { failure, ignoreFailure } from '../failure';
+import { restoreOrders } from '../orders/upkeep';
+import { keptLoaded } from '../slices/keptSlice';
+import { noticeSchema, noticesLoaded } from '../slices/noticesSlice';
+import { entrySchema, queueLoaded } from '../slices/queueSlice';
+import { type SessionEnd, sessionEnded, sessionOpened } from '../slices/sessionSlice';
+import type { AppThunk } from '../store';
+
+/** Forgets the rider on this phone, all but their queue and its notices. */
+export function endSession(reason: SessionEnd | null): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, context) => {
+    const { session, disk, services } = context;
+    if (!session) return;
+    context.session = undefined;
+    dispatch(sessionEnded(reason));
+    dispatch(api.util.resetApiState());
+    await Promise.allSettled([
+      disk.remove(diskKeys.session),
+      disk.removeFolder(diskKeys.kept(session.riderId)),
+      services.keychain.clear(),
+    ]);
+  };
+}
+
+function beginSession(riderId: string, knownToken: string | null): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, context) => {
+    const { disk, services } = context;
+    const [kept, queue, notices] = await Promise.all([
+      disk.readFolder(diskKeys.kept(riderId)),
+      disk.readFolder(diskKeys.queue(riderId)),
+      disk.read(diskKeys.notices(riderId), z.array(noticeSchema)),
+    ]);
+
+    let token = knownToken;
+    const session: Session = {
+      riderId,
+      lanes: new Map(),
+      async token() {
+        token ??= await services.keychain.read();
+        if (!token) await session.end('expired');
+        if (!token || context.session !== session) throw failure('signed_out');
+        return token;
+      },
+      async end(reason) {
+        if (context.session === session) await dispatch(endSession(reason));
+      },
+    };
+    context.session = session;
+    dispatch(keptLoaded(kept));
+    dispatch(queueLoaded(Object.values(queue).flatMap((e) => entrySchema.safeParse(e).data ?? [])));
+    dispatch(noticesLoaded(notices ?? []));
+    dispatch(restoreOrders());
+    dispatch(sessionOpened());
+  };
+}
+
+/** Opens as the rider who was last signed in. It waits for neither the keychain nor the server. */
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { disk }) => {
+    const riderId = await disk.read(diskKeys.session, z.string());
+    if (riderId) await dispatch(beginSession(riderId, null));
+    else dispatch(sessionEnded(null));
+  };
+}
+
+export function openSession({
+  token,
+  accountId,
+}: Pick<SignedIn, 'token' | 'accountId'>): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { disk, services }) => {
+    await dispatch(endSession(null));
+    // In this order, a crash never leaves one rider's name beside another's token. A phone that
+    // cannot store them still signs in, or a full disk would lock the rider away from their queue.
+    await disk
+      .remove(diskKeys.session)
+      .then(() => services.keychain.write(token))
+      .then(() => disk.write(diskKeys.session, accountId))
+      .catch(ignoreFailure);
+    await dispatch(beginSession(accountId, token));
+  };
+}
+
+// Not an endpoint, so that the token never passes through the store.
+export function verifyCode(body: Verify): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const request = { url: '/auth/verify', method: 'POST', body, reply: signedInSchema } as const;
+    await dispatch(openSession(await dispatch(callServer(request))));
+  };
+}
+
+/** Works without a connection too: the server then sets the silent rider offline by itself. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(authApi.endpoints.logout.initiate(undefined, UNTRACKED));
+    await dispatch(endSession(null));
+    // The socket may have heard of the revoked token first, and taken it for an expired one.
+    dispatch(sessionEnded(null));
+  };
+}

@@ -1,0 +1,1 @@
+export { onSocketEvent, sendSocketEvent } from './events';
