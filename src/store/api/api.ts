@@ -2,6 +2,7 @@ import type { RiderEvent } from '@pannier/domain';
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 
 import { type Failure, toFailure } from '../failure';
+import type { AppDispatch } from '../store';
 import { type ApiRequest, callServer } from './transport';
 
 export type Resource = Extract<RiderEvent, { type: 'changed' }>['resource'];
@@ -13,7 +14,7 @@ export const UNTRACKED = { track: false };
 
 const baseQuery: BaseQueryFn<ApiRequest, unknown, Failure> = async (request, { dispatch }) => {
   try {
-    return { data: await dispatch(callServer(request)) };
+    return { data: await (dispatch as AppDispatch)(callServer(request)) };
   } catch (error) {
     return { error: toFailure(error) };
   }

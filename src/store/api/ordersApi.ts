@@ -10,7 +10,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { type Failure, toFailure } from '../failure';
 import { ordersListed, ordersReceived } from '../slices/ordersSlice';
-import type { AppThunk } from '../store';
+import type { AppDispatch, AppThunk } from '../store';
 import { api } from './api';
 import { type ApiRequest, callServer } from './transport';
 
@@ -37,7 +37,7 @@ export const ordersApi = api.injectEndpoints({
   endpoints: (build) => ({
     getOrders: build.query<null, void>({
       queryFn: (_arg, { dispatch }) =>
-        dispatch(
+        (dispatch as AppDispatch)(
           fetchNews({ url: '/orders', reply: orderListSchema }, ({ orders }, askedAtCount) =>
             ordersListed({ orders, askedAtCount }),
           ),
@@ -45,7 +45,7 @@ export const ordersApi = api.injectEndpoints({
     }),
     getOrder: build.query<null, string>({
       queryFn: (id, { dispatch }) =>
-        dispatch(
+        (dispatch as AppDispatch)(
           fetchNews(
             { url: `/orders/${encodeURIComponent(id)}`, reply: orderSchema },
             (order, askedAtCount) => ordersReceived({ orders: [order], askedAtCount }),
