@@ -1,6 +1,4 @@
-import type { Point } from '../common';
+import type { TrackingProgress } from './tracking';
 
-/** What a customer's socket receives. */
-export type CustomerEvent =
-  | { type: 'order_update' }
-  | { type: 'position'; position: Point & { at: string }; etaAt: string | null };
+/** What a customer's socket receives. After `order_update`, fetch the order again. */
+export type CustomerEvent = { type: 'order_update' } | ({ type: 'position' } & TrackingProgress);

@@ -1,1 +1,5 @@
+export * from './call';
 export * from './events';
+export * from './limits';
+export * from './tracking';
+export * from './visibility';

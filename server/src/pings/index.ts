@@ -10,10 +10,14 @@ import { type RiderPings, storePings } from './storage';
 
 export { dropOldPingDays } from './days';
 
+interface PingEvents {
+  moved: [riderIds: string[]];
+}
+
 declare module 'fastify' {
   interface FastifyInstance {
     /** For work that only the receiving server does. Every server hears `position` on the bus. */
-    pings: EventEmitter<{ moved: [riderIds: string[]] }>;
+    pings: EventEmitter<PingEvents>;
   }
 }
 
@@ -23,7 +27,7 @@ const BACKLOGS_PER_STATEMENT = 20;
 
 export function registerPings(app: App): void {
   const { db, bus } = app;
-  app.decorate('pings', new EventEmitter());
+  app.decorate('pings', new EventEmitter<PingEvents>());
   app.addHook('onReady', () => makeComingPingDays(db));
   app.jobs.every('pings.make_days', MAKE_DAYS_EVERY_S, () => makeComingPingDays(db));
 

@@ -1,0 +1,68 @@
+CREATE TABLE customer_notices (
+  order_id uuid NOT NULL REFERENCES orders,
+  kind text NOT NULL CHECK (kind IN ('en_route', 'approaching', 'rider_waiting', 'delivered')),
+  created_at timestamptz NOT NULL DEFAULT now(),
+  wait_ends_at timestamptz CHECK ((wait_ends_at IS NOT NULL) = (kind = 'rider_waiting')),
+  -- When the push gateway, and when the SMS gateway, accepted it.
+  sent_at timestamptz,
+  texted_at timestamptz,
+  PRIMARY KEY (order_id, kind)
+);
+
+-- Each channel has a lane per order: notices keep their sequence, and neither holds up the other.
+CREATE FUNCTION queue_customer_notice() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM schedule_job(job, NEW.order_id || '_' || NEW.kind, now(),
+                       jsonb_build_object('orderId', NEW.order_id, 'kind', NEW.kind),
+                       job || ':' || NEW.order_id)
+     FROM orders, unnest('{notice.push, notice.sms}'::text[]) AS job
+    WHERE id = NEW.order_id AND (job = 'notice.push' OR customer_phone IS NOT NULL);
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER queue_customer_notice AFTER INSERT ON customer_notices
+  FOR EACH ROW EXECUTE FUNCTION queue_customer_notice();
+
+CREATE TRIGGER announce_customer_notice AFTER INSERT ON customer_notices
+  FOR EACH ROW EXECUTE FUNCTION announce('customer_notice', 'order_id');
+
+CREATE FUNCTION notice_order_step() RETURNS trigger
+  LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  INSERT INTO customer_notices (order_id, kind)
+  VALUES (NEW.id, CASE NEW.state WHEN 'picked_up' THEN 'en_route'
+                                 WHEN 'near_customer' THEN 'approaching'
+                                 ELSE 'delivered' END)
+  ON CONFLICT DO NOTHING;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER notice_order_step AFTER UPDATE ON orders
+  FOR EACH ROW
+  WHEN (NEW.state <> OLD.state AND NEW.state IN ('picked_up', 'near_customer', 'delivered'))
+  EXECUTE FUNCTION notice_order_step();
+
+-- By the law of cosines: squaring a tiny difference, as haversines do, is an error in PostgreSQL.
+CREATE FUNCTION metres_between(lat1 float8, lng1 float8, lat2 float8, lng2 float8) RETURNS float8
+  LANGUAGE sql IMMUTABLE
+  RETURN 6371009 * acos(greatest(-1,
+    cosd(lat2 - lat1) - cosd(lat1) * cosd(lat2) * (1 - cosd(lng2 - lng1))
+  ));
+
+-- The 500 m rule commits with its ping. The 3-minute rule needs a route, so the server judges it.
+CREATE FUNCTION notice_rider_nearby() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF NEW.at IS DISTINCT FROM OLD.at THEN
+    INSERT INTO customer_notices (order_id, kind)
+    SELECT id, 'approaching' FROM orders
+     WHERE rider_id = NEW.rider_id AND ended_at IS NULL AND state = 'picked_up'
+       AND metres_between(NEW.lat, NEW.lng, drop_lat, drop_lng) <= 500
+       -- A dispatcher that holds one order must not stall every rider's pings.
+       FOR KEY SHARE SKIP LOCKED
+    ON CONFLICT DO NOTHING;
+  END IF;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER notice_rider_nearby AFTER INSERT OR UPDATE ON rider_positions
+  FOR EACH ROW WHEN (NEW.at > now() - interval '1 minute') EXECUTE FUNCTION notice_rider_nearby();

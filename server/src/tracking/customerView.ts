@@ -1,0 +1,63 @@
+import {
+  hasEnded,
+  isActive,
+  isOnBoard,
+  maskAddress,
+  mayShowPosition,
+  type Tracking,
+  type TrackingProgress,
+} from '@pannier/domain';
+
+import type { Arrival } from '../routing';
+import type { TrackingRow, WhereaboutsRow } from './rows';
+
+function placesOf(row: WhereaboutsRow): NonNullable<Tracking['places']> {
+  return {
+    store: { lat: row.storeLat, lng: row.storeLng },
+    door: { lat: row.dropLat, lng: row.dropLng },
+  };
+}
+
+function shownPosition(row: WhereaboutsRow): Tracking['position'] {
+  const { position, heardAt, pickedUpAt, otherDoors } = row;
+  if (!isOnBoard(row.state) || !position || !heardAt || !pickedUpAt) return null;
+  if (!mayShowPosition({ position, heardAt, pickedUpAt, otherDoors, ...placesOf(row) }))
+    return null;
+  return { ...position, at: new Date(position.at).toISOString() };
+}
+
+/** Read the row after the arrivals, which can take seconds, or its order may have ended since. */
+export function progressView(row: WhereaboutsRow, arrivals: Arrival[]): TrackingProgress {
+  const arrival = isActive(row.state) && arrivals.find(({ orderId }) => orderId === row.id);
+  if (!arrival) {
+    return { asOf: row.readAt, position: null, etaAt: null, etaRange: null, stopsFirst: false };
+  }
+  return {
+    asOf: row.readAt,
+    position: arrival.afterAnotherCustomer ? null : shownPosition(row),
+    etaAt: arrival.etaAt,
+    etaRange: { earliestAt: arrival.earliestAt, latestAt: arrival.latestAt },
+    stopsFirst: isOnBoard(row.state) ? !arrival.isNext : arrival.afterAnotherCustomer,
+  };
+}
+
+export function customerView(row: TrackingRow, arrivals: Arrival[]): Tracking {
+  return {
+    ...progressView(row, arrivals),
+    state: row.state,
+    pin: row.deliveryPin,
+    platformRef: row.platformRef,
+    storeName: row.storeName,
+    maskedAddress: maskAddress(row.dropAddress, row.dropArea).address,
+    places: hasEnded(row.state) ? null : placesOf(row),
+    items: row.items,
+    dueAt: row.dueAt,
+    timezone: row.timezone,
+    timeline: row.timeline,
+    rider: row.rider,
+    closeBy: row.closeBy,
+    waitEndsAt: row.waitEndsAt,
+    hasPhoto: row.hasPhoto,
+    rating: row.rating,
+  };
+}

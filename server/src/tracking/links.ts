@@ -1,0 +1,38 @@
+import { LINK_LIFE_H, textSchema } from '@pannier/domain';
+import * as z from 'zod';
+
+import type { Sql } from '../database';
+import { ApiError, notFound } from '../http';
+
+export const linkParamsSchema = z.object({ token: textSchema(100) });
+
+export interface LinkedOrder {
+  id: string;
+  /** Set while the order is active. */
+  carrierId: string | null;
+}
+
+export function lookUpLink(
+  sql: Sql,
+  token: string,
+): Promise<(LinkedOrder & { works: boolean }) | undefined> {
+  return sql.first(
+    `SELECT id, CASE WHEN is_active(state) THEN rider_id END AS carrier_id, ${LINK_WORKS} AS works
+       FROM orders WHERE tracking_token = $1`,
+    [token],
+  );
+}
+
+/** True for a row of `orders` whose customer can still follow it and be told of it. */
+export const LINK_WORKS = `(
+  customer_erased_at IS NULL
+  AND coalesce(ended_at, now()) > now() - interval '${LINK_LIFE_H} hours'
+)`;
+
+/** The order of a link that still works. A wrong link gets 404; an expired or erased one, 410. */
+export async function followLink(sql: Sql, token: string): Promise<LinkedOrder> {
+  const order = await lookUpLink(sql, token);
+  if (!order) throw notFound('order');
+  if (!order.works) throw new ApiError(410, 'link_expired', 'This link has expired.');
+  return order;
+}

@@ -1,0 +1,88 @@
+import type { CustomerPushKind } from '@pannier/domain';
+
+import type { Sql } from '../database';
+import type { App } from '../http';
+import { toE164 } from '../phoneNumbers';
+import { LINK_WORKS } from './links';
+import { type NoticeFacts, type NoticeWording, wordNotice } from './noticeWording';
+import { RIDER_FIRST_NAME } from './rows';
+
+// Enough to clear a city's backlog soon after a gateway comes back.
+const SENDS_AT_ONCE = 64;
+
+interface NoticeKey {
+  orderId: string;
+  kind: CustomerPushKind;
+}
+
+interface NoticeRow extends NoticeKey, NoticeFacts {
+  customerId: string;
+  customerPhone: string | null;
+  country: string;
+  trackingToken: string;
+}
+
+/** Sends a notice, or gives nothing where this channel cannot reach its customer. */
+type Channel = (
+  id: string,
+  notice: NoticeRow & NoticeWording & { url: string },
+) => Promise<void> | undefined;
+
+/** Tells the customer that their rider cannot reach them, and waits at the door until `endsAt`. */
+export async function startCustomerWait(tx: Sql, orderId: string, endsAt: string): Promise<void> {
+  await tx.run(
+    `INSERT INTO customer_notices (order_id, kind, wait_ends_at) VALUES ($1, 'rider_waiting', $2)
+     ON CONFLICT DO NOTHING`,
+    [orderId, endsAt],
+  );
+}
+
+function serveChannel(app: App, name: string, sentColumn: string, send: Channel): void {
+  const { db, jobs, settings } = app;
+  jobs.handle<NoticeKey>(
+    `notice.${name}`,
+    async ({ key, payload: { orderId, kind } }) => {
+      const row = await db.first<NoticeRow>(
+        `SELECT order_id, kind, customer_id, customer_phone, country, tracking_token, store_name,
+                ${RIDER_FIRST_NAME} AS rider_name, wait_ends_at,
+                to_char(wait_ends_at AT TIME ZONE timezone, 'HH24:MI') AS wait_ends_clock
+           FROM customer_notices JOIN orders ON orders.id = order_id
+           JOIN riders ON riders.id = rider_id JOIN zones ON zones.id = orders.zone_id
+          WHERE order_id = $1 AND kind = $2 AND ${sentColumn} IS NULL AND ${LINK_WORKS}`,
+        [orderId, kind],
+      );
+      if (!row) return;
+      const url = `${settings.PUBLIC_URL}/t/${row.trackingToken}`;
+      const sending = send(`${name}_${key}`, { ...row, ...wordNotice(kind, row), url });
+      if (!sending) return;
+      await sending;
+      await db.run(
+        `UPDATE customer_notices SET ${sentColumn} = now() WHERE order_id = $1 AND kind = $2`,
+        [orderId, kind],
+      );
+    },
+    SENDS_AT_ONCE,
+  );
+}
+
+/** Sends the notices that triggers record, for as long as their link works. */
+export function registerNotices(app: App): void {
+  const { gateways } = app;
+  serveChannel(app, 'push', 'sent_at', (id, notice) => {
+    const { customerId, kind, orderId, title, body, url, waitEndsAt } = notice;
+    const expiry = waitEndsAt && { expiresAt: waitEndsAt };
+    return gateways.push?.send(id, {
+      recipient: customerId,
+      kind,
+      orderId,
+      title,
+      body,
+      url,
+      ...expiry,
+    });
+  });
+  serveChannel(app, 'sms', 'texted_at', (id, { customerPhone, country, body, url }) => {
+    const to = customerPhone && toE164(customerPhone, country);
+    return to ? gateways.sms?.send(id, { to, text: `${body} ${url}` }) : undefined;
+  });
+}
