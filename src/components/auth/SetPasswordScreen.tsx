@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { Screen } from '@/src/components/layout';
 import { Banner, Button, FormField } from '@/src/components/ui';
 import { useSetPasswordMutation } from '@/src/store';
-import { useGetOperatorQuery } from '@/src/store/api/profile';
+import { useGetOperatorQuery } from '@/src/store/api/profileApi';
 
 import { RefusalBanner } from './RefusalBanner';
 import { IDENTIFIER_FIELD, useFirstFactor } from './useFirstFactor';

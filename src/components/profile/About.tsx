@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Row, RowGroup } from '@/src/components/ui';
 import { useFailureToast } from '@/src/hooks/useFailureToast';
 import { useServices } from '@/src/providers/ServicesProvider';
-import { useGetOperatorQuery } from '@/src/store/api/profile';
+import { useGetOperatorQuery } from '@/src/store/api/profileApi';
 
 export function About(): ReactElement {
   const { links } = useServices();

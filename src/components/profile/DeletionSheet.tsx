@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Banner, Button, Explainer, FieldError, Sheet } from '@/src/components/ui';
 import { useSettled } from '@/src/hooks/useSettled';
 import { endSession, useActiveOrders, useAppDispatch, useWaitingCount } from '@/src/store';
-import { useGetOperatorQuery, useRequestDeletionMutation } from '@/src/store/api/profile';
+import { useGetOperatorQuery, useRequestDeletionMutation } from '@/src/store/api/profileApi';
 
 function useObstacle(): string | undefined {
   const active = useActiveOrders().length;

@@ -2,7 +2,7 @@ import type { ProfileChange, Rider } from '@pannier/domain';
 
 import { useFailureToast } from '@/src/hooks/useFailureToast';
 import { riderReceived, useAppDispatch } from '@/src/store';
-import { useChangeProfileMutation } from '@/src/store/api/profile';
+import { useChangeProfileMutation } from '@/src/store/api/profileApi';
 
 interface ProfileEditor {
   /** The rider as they will be if the change on its way is saved. */

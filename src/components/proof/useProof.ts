@@ -5,14 +5,15 @@ import * as z from 'zod';
 import { useFailureToast } from '@/src/hooks/useFailureToast';
 import { useServices } from '@/src/providers/ServicesProvider';
 import {
+  defineKept,
   deliverWithPhoto,
   deliverWithPin,
   type Failure,
   useAction,
   useConnection,
+  useKept,
   useProofPhoto,
 } from '@/src/store';
-import { defineKept, useKept } from '@/src/store/kept';
 
 /** On disk, because Android may end the app while its camera is open. */
 const keptNote = defineKept('proofNote', z.string(), { perOrder: true });
