@@ -6,6 +6,7 @@ import { useOrders, useRider } from '@/src/store';
 
 import { DutySwitch } from './DutySwitch';
 import { OrderQueue } from './OrderQueue';
+import { SetOfflineBanner } from './SetOfflineBanner';
 
 export function HomeScreen(): ReactElement {
   const rider = useRider();
@@ -20,6 +21,7 @@ export function HomeScreen(): ReactElement {
       footer={<DutySwitch onDuty={onDuty} onLocationNeeded={bringBannerIntoView} />}
     >
       <LocationBanner />
+      {rider?.setOfflineAt && <SetOfflineBanner at={rider.setOfflineAt} />}
       <NotificationsBanner />
       <OrderQueue onDuty={onDuty} />
     </Screen>

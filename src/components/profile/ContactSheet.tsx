@@ -30,7 +30,7 @@ export function ContactSheet({ rider, visible, onClose }: ContactSheetProps): Re
       toast(emergencyContact ? 'Emergency contact saved.' : 'Emergency contact removed.');
     } catch (error) {
       const { code, message } = toFailure(error);
-      setError(code === 'invalid_phone' ? 'phone' : 'root', { message });
+      setError(code === 'bad_phone' ? 'phone' : 'root', { message });
     }
   };
   const submit = handleSubmit(store);
