@@ -1,4 +1,4 @@
-import type { MapInsets } from '@pannier/domain';
+import type { MapInsets, Point } from '@pannier/domain';
 
 import { mapCamera } from './mapLook';
 
@@ -30,4 +30,24 @@ export function fitPadding(insets: MapInsets, { width, height }: MapSize): MapIn
 export function followPadding(insets: MapInsets, { height }: MapSize): MapInsets {
   const clear = Math.max(0, height - insets.top - insets.bottom);
   return { ...insets, top: insets.top + clear * (2 * mapCamera.followDrop - 1) };
+}
+
+/** Calls `show` each frame on the way from one point to another. Returns a function that stops it. */
+export function glide(
+  from: Point,
+  to: Point,
+  durationMs: number,
+  show: (point: Point, share: number) => void,
+): () => void {
+  const startMs = performance.now();
+  let frame = requestAnimationFrame(function step() {
+    const elapsedMs = performance.now() - startMs;
+    const share = elapsedMs >= durationMs ? 1 : elapsedMs / durationMs;
+    show(
+      { lat: from.lat + (to.lat - from.lat) * share, lng: from.lng + (to.lng - from.lng) * share },
+      share,
+    );
+    if (share < 1) frame = requestAnimationFrame(step);
+  });
+  return () => cancelAnimationFrame(frame);
 }

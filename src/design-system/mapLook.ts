@@ -55,7 +55,6 @@ export const LINE_EDGE_WIDTH = 1.5;
 
 /** From the lowest line to the topmost. */
 export const lineLooks: Record<MapLineKind, LineLook> = {
-  later: { width: 4, colors: { light: ['#9CCBDF', '#5F9DB8'], dark: ['#2F6F89', '#061217'] } },
   alternative: {
     width: 6,
     colors: { light: ['#B3C7CF', '#708E99'], dark: ['#6B8C99', '#061217'] },
@@ -69,6 +68,7 @@ export const lineLooks: Record<MapLineKind, LineLook> = {
   free: { width: 7, colors: { light: ['#2DB26E', '#1F6B45'], dark: ['#62C996', '#04212C'] } },
   slow: { width: 7, colors: { light: ['#FFB224', '#8A5A00'], dark: ['#EDBB52', '#04212C'] } },
   heavy: { width: 7, colors: { light: ['#E0392B', '#7A150D'], dark: ['#FF6B5E', '#04212C'] } },
+  passed: { width: 7.5, colors: { light: ['#D5E0E4', '#B4C3C9'], dark: ['#38505B', '#28434F'] } },
 };
 
 export const LINE_KINDS = Object.keys(lineLooks) as MapLineKind[];

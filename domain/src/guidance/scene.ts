@@ -1,11 +1,11 @@
 import type { Point } from '../common';
 
 /**
- * `route` is the way to go, and `free`, `slow` and `heavy` are traffic painted over it. `later` is
- * a leg that comes afterwards. `straight` is dashed, because it follows no road.
+ * `route` is the way to go. `free`, `slow` and `heavy` are traffic painted over it, and `passed`
+ * greys what lies behind the rider. `straight` is dashed, because it follows no road.
  */
 export type MapLineKind =
-  'later' | 'alternative' | 'straight' | 'route' | 'free' | 'slow' | 'heavy';
+  'alternative' | 'straight' | 'route' | 'free' | 'slow' | 'heavy' | 'passed';
 
 export interface MapLine {
   id: string;
@@ -46,7 +46,7 @@ export interface MapScene {
   /** What a screen reader calls the map. */
   label: string;
   camera: MapCamera;
-  /** Keep the same array between renders: a new one is drawn again. */
+  /** Keep each line's object between renders: a new one is drawn again. */
   lines?: MapLine[];
   markers?: MapMarker[];
   zone?: { center: Point; radiusKm: number };

@@ -4,6 +4,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 
 import type { Palette } from '../../../src/design-system';
+import { glide } from '../../../src/design-system/mapFraming';
 import { mapCamera, pinLooks } from '../../../src/design-system/mapLook';
 import { MarkerFace } from './MarkerFace';
 
@@ -44,18 +45,12 @@ export function GlidingMarker({
   }, [map, placed]);
 
   useEffect(() => {
-    const from = placed.getLngLat();
     const fromHeading = placed.getRotation();
     const turn = ((((heading - fromHeading) % 360) + 540) % 360) - 180;
-    const startMs = performance.now();
     const still = matchMedia('(prefers-reduced-motion: reduce)').matches;
-    let frame = requestAnimationFrame(function step() {
-      const share = still ? 1 : Math.min(1, (performance.now() - startMs) / mapCamera.glideMs);
-      placed.setLngLat([from.lng + (lng - from.lng) * share, from.lat + (lat - from.lat) * share]);
-      placed.setRotation(fromHeading + turn * share);
-      if (share < 1) frame = requestAnimationFrame(step);
-    });
-    return () => cancelAnimationFrame(frame);
+    return glide(placed.getLngLat(), { lat, lng }, still ? 0 : mapCamera.glideMs, (point, share) =>
+      placed.setLngLat(point).setRotation(fromHeading + turn * share),
+    );
   }, [placed, lat, lng, heading]);
 
   return createPortal(

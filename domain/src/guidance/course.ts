@@ -1,0 +1,68 @@
+import { decodeLine } from '../routing/line';
+import type { Route, RouteStep } from '../routing/route';
+import { countStartedBy, RouteLine } from './routeLine';
+
+export interface CourseStep extends RouteStep {
+  /** Metres from the route's start to this turn. */
+  startM: number;
+  /** Seconds from this turn to the route's end. */
+  toEndS: number;
+}
+
+/** A route made ready to be followed. */
+export interface Course {
+  route: Route;
+  line: RouteLine;
+  steps: CourseStep[];
+}
+
+/** What lies ahead of a rider. */
+export interface Guidance {
+  /** The step being ridden. */
+  current: CourseStep;
+  next: CourseStep;
+  toNextM: number;
+  /** The turn after the next, when it follows too soon to be told on its own. */
+  soonAfter: CourseStep | undefined;
+  /** Counting the next one, and the arrival. */
+  turnsLeft: number;
+  leftM: number;
+  leftS: number;
+  arrived: boolean;
+}
+
+const SOON_AFTER_M = 80;
+const ARRIVED_M = 25;
+
+export function prepareCourse(route: Route): Course {
+  const line = new RouteLine(decodeLine(route.polyline));
+  let toEndS = route.steps.reduce((sum, step) => sum + step.durationS, 0);
+  const steps = route.steps.map((step) => {
+    const placed = { ...step, startM: line.metresTo(step.pointIndex), toEndS };
+    toEndS -= step.durationS;
+    return placed;
+  });
+  return { route, line, steps };
+}
+
+export function guidanceAt({ line, steps }: Course, alongM: number): Guidance {
+  const nextIndex = Math.min(countStartedBy(steps, alongM), steps.length - 1);
+  const next = steps[nextIndex];
+  if (!next) throw new Error('A route needs at least one step.');
+  const current = steps[nextIndex - 1] ?? next;
+  const after = steps[nextIndex + 1];
+
+  const toNextM = Math.max(0, next.startM - alongM);
+  const shareOfStepLeft = toNextM === 0 ? 0 : toNextM / (next.startM - current.startM);
+  const leftM = Math.max(0, line.lengthM - alongM);
+  return {
+    current,
+    next,
+    toNextM,
+    soonAfter: after && after.startM - next.startM <= SOON_AFTER_M ? after : undefined,
+    turnsLeft: steps.length - nextIndex,
+    leftM,
+    leftS: Math.max(0, next.toEndS + current.durationS * shareOfStepLeft),
+    arrived: leftM <= ARRIVED_M,
+  };
+}

@@ -1,0 +1,36 @@
+import { SECOND_MS } from '../common';
+import { WORST_USABLE_ACCURACY_M } from '../pings';
+import { followRoute, type MovingPoint } from './progress';
+import type { RouteLine } from './routeLine';
+
+/** A GPS jump is over within this time, and a wrong turn is not. */
+const STRAYING_LIMIT_MS = 3 * SECOND_MS;
+
+export interface GuidanceFix extends MovingPoint {
+  accuracy?: number | null | undefined;
+  takenAtMs: number;
+}
+
+/** Where a rider stands in relation to one route. */
+export interface Footing {
+  alongM: number;
+  /** When the present run of fixes off the route began. Null while on it. */
+  offSinceMs: number | null;
+}
+
+export const AT_THE_START: Footing = { alongM: 0, offSinceMs: null };
+
+export function isAccurate({ accuracy }: Pick<GuidanceFix, 'accuracy'>): boolean {
+  return (accuracy ?? 0) <= WORST_USABLE_ACCURACY_M;
+}
+
+export function nextFooting(line: RouteLine, footing: Footing, fix: GuidanceFix): Footing {
+  if (!isAccurate(fix)) return footing;
+  const { alongM, onRoute } = followRoute(line, fix, footing.alongM);
+  return { alongM, offSinceMs: onRoute ? null : (footing.offSinceMs ?? fix.takenAtMs) };
+}
+
+/** A fix lay over 50 m from the route, and none in the next 3 s was back within it. */
+export function needsNewRoute({ offSinceMs }: Footing, nowMs: number): boolean {
+  return offSinceMs !== null && nowMs - offSinceMs >= STRAYING_LIMIT_MS;
+}

@@ -1,0 +1,2 @@
+export * from './AppMap';
+export * from './ZoneMap';
