@@ -1,0 +1,2 @@
+export * from './handset';
+export * from './state';
