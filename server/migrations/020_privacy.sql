@@ -12,6 +12,9 @@ CREATE INDEX deletion_requests_pending ON deletion_requests (requested_at) WHERE
 CREATE INDEX orders_customer ON orders (customer_id) WHERE customer_erased_at IS NULL;
 CREATE INDEX orders_holding_customer ON orders (ended_at)
   WHERE ended_at IS NOT NULL AND customer_erased_at IS NULL;
+CREATE INDEX support_tickets_order ON support_tickets (order_id) WHERE order_id IS NOT NULL;
+CREATE INDEX agent_actions_left_over ON agent_actions (id)
+  WHERE ticket_id IS NULL AND reason IS NOT NULL;
 CREATE INDEX photos_age ON photos (created_at);
 CREATE INDEX photos_rider ON photos (rider_id);
 CREATE INDEX stored_replies_age ON stored_replies (created_at);

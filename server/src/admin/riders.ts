@@ -83,15 +83,15 @@ export async function addRider(tx: Sql, rider: NewRider, password?: string): Pro
 }
 
 async function updateRider(tx: Sql, id: string, rider: NewRider): Promise<void> {
-  const earnedIn = await tx.first<{ currency: string }>(
+  const workingIn = await tx.first<{ currency: string }>(
     `SELECT currency FROM riders JOIN zones ON zones.id = zone_id
       WHERE riders.id = $1 AND currency <> (SELECT currency FROM zones WHERE id = $2)
-        AND (on_duty OR active_orders > 0 OR EXISTS (SELECT FROM transactions WHERE rider_id = $1))`,
+        AND (on_duty OR active_orders > 0)`,
     [id, rider.zone],
   );
-  if (earnedIn) {
+  if (workingIn) {
     throw new Error(
-      `This rider works in ${earnedIn.currency}, which zone ${rider.zone} does not use.`,
+      `This rider works in ${workingIn.currency}, which zone ${rider.zone} does not use.`,
     );
   }
   await tx.run(

@@ -7,7 +7,8 @@ import { claimDueJobs, finishJob, type Job, releaseJob } from './leases';
 export type { Job };
 
 const POLL_MS = 250;
-const MAX_BACKOFF_S = 55;
+// With a last try that hangs until its timeout, work still resumes within a minute.
+const MAX_BACKOFF_S = 45;
 const DEFAULT_CONCURRENCY = 8;
 
 /**

@@ -1,15 +1,15 @@
 import { countOf } from '@pannier/domain';
 
 import type { Sql } from '../database';
+import { eraseQuotedDetails } from './quotes';
 
 /** Each statement takes the ids of ended orders. The store, the steps, stars and pay stay. */
 const ERASURES = [
-  // The new token ends the tracking link.
   `UPDATE orders
       SET customer_id = 'erased', customer_first_name = '', customer_phone = NULL, items = '[]',
           drop_address = 'Erased', drop_area = NULL, drop_lat = store_lat, drop_lng = store_lng,
           notes = NULL, pickup_notes = NULL, pickup_code = platform_ref,
-          tracking_token = DEFAULT, customer_erased_at = clock_timestamp()
+          customer_erased_at = clock_timestamp()
     WHERE id = ANY ($1)`,
   'UPDATE status_events SET lat = NULL, lng = NULL, note = NULL WHERE order_id = ANY ($1)',
   'UPDATE refused_work SET lat = NULL, lng = NULL, note = NULL WHERE order_id = ANY ($1)',
@@ -20,6 +20,8 @@ const ERASURES = [
 ];
 
 export async function eraseCustomerDetails(tx: Sql, orderIds: string[]): Promise<void> {
+  await tx.run('SELECT FROM orders WHERE id = ANY ($1) ORDER BY id FOR UPDATE', [orderIds]);
+  await eraseQuotedDetails(tx, orderIds);
   for (const statement of ERASURES) await tx.run(statement, [orderIds]);
 }
 
