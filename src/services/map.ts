@@ -8,4 +8,4 @@ export interface MapProps extends MapScene {
 }
 
 /** A component that draws a scene over the whole of its parent view. */
-export type MapService = ComponentType<MapProps>;
+export type MapComponent = ComponentType<MapProps>;

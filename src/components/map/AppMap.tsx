@@ -6,6 +6,6 @@ import { useServices } from '@/src/providers/ServicesProvider';
 
 /** Fills its parent with the map that the entry handed in, in the app's theme. */
 export function AppMap(scene: MapScene): ReactElement {
-  const { map: DeviceMap } = useServices();
+  const { Map: DeviceMap } = useServices();
   return <DeviceMap {...scene} scheme={useScheme()} />;
 }
