@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { classes } from '@/src/utils/classes';
 
+import { Button, type ButtonProps } from './Button';
 import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
 import { MAX_TEXT_SCALE, Text } from './Text';
@@ -16,6 +17,10 @@ export interface TextFieldProps extends Omit<TextInputProps, 'className' | 'styl
   error?: string;
   /** Stands before the text, such as a currency sign. */
   prefix?: string;
+  /** For an amount of money. */
+  large?: boolean;
+  /** A shortcut inside the box, at its right. */
+  action?: ButtonProps;
   ref?: Ref<TextInput>;
 }
 
@@ -25,6 +30,8 @@ export function TextField({
   hint,
   error,
   prefix,
+  large,
+  action,
   secureTextEntry,
   onFocus,
   onBlur,
@@ -33,6 +40,7 @@ export function TextField({
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  const maxScale = large ? 1.4 : MAX_TEXT_SCALE;
   const restingEdge = focused ? 'border-accent' : 'border-edge';
   return (
     <View className="gap-1.5">
@@ -49,14 +57,19 @@ export function TextField({
         )}
       >
         {prefix !== undefined && (
-          <Text variant="strong" color="muted" className="-mr-1.5 pl-3">
+          <Text
+            variant={large ? 'title' : 'strong'}
+            maxFontSizeMultiplier={maxScale}
+            color="muted"
+            className="-mr-1.5 pl-3"
+          >
             {prefix}
           </Text>
         )}
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={maxScale}
           placeholderTextColor={palette.muted}
           cursorColor={palette.accent}
           textAlignVertical={input.multiline ? 'top' : 'center'}
@@ -71,11 +84,13 @@ export function TextField({
           }}
           // A size with no line height: iOS sets a field's text off centre when given one.
           className={classes(
-            'max-h-40 min-w-0 flex-1 p-3 text-[16px] text-ink web:outline-none',
+            'max-h-40 min-w-0 flex-1 p-3 text-ink web:outline-none',
+            large ? 'text-[28px] font-bold' : 'text-[16px]',
             input.multiline && !hideLabel ? 'min-h-24' : 'min-h-target',
           )}
           {...input}
         />
+        {action && <Button variant="secondary" className="m-1.5" {...action} />}
         {secureTextEntry && (
           <IconButton
             icon={revealed ? 'eye-off-outline' : 'eye-outline'}

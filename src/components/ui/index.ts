@@ -28,3 +28,4 @@ export * from './ThemeScope';
 export * from './Toasts';
 export * from './Toggle';
 export * from './tones';
+export * from './useAnnouncement';
