@@ -19,10 +19,10 @@ export const pastDeliverySchema = paySchema.extend({
   day: z.iso.date(),
   dueAt: instantSchema,
   onTime: z.boolean(),
-  /** Base, tips and bonuses together. */
-  payout: z.number(),
   /** What support added or took away afterwards. */
   adjustments: z.number(),
+  /** Base, tips, bonuses and adjustments together. */
+  payout: z.number(),
   stars: z.number().nullable(),
   feedback: z.string().nullable(),
 });

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { idSchema, instantSchema } from '../common';
 import { formatMoney } from './format';
-import { MAX_AMOUNT } from './typedAmount';
+import { MAX_AMOUNT, readTypedAmount } from './typedAmount';
 
 export const MIN_PAYOUT = 1000;
 export const MIN_PAYOUT_FEE = 50;
@@ -51,6 +51,19 @@ export function payoutRefusal(
     return { code: 'insufficient_balance', message };
   }
   return undefined;
+}
+
+/** The payout form: typed text in, minor units out. */
+export function payoutFormSchema(
+  allowance: PayoutAllowance,
+): z.ZodType<{ amount: number }, { amount: string }> {
+  const amountSchema = z.string().transform((text, context) => {
+    const { amount = 0, problem } = readTypedAmount(text, allowance.currency);
+    const message = problem ?? payoutRefusal(amount, allowance)?.message;
+    if (message) context.addIssue(message);
+    return amount;
+  });
+  return z.object({ amount: amountSchema });
 }
 
 export const payoutRequestSchema = z.object({ amount: z.int().positive().max(MAX_AMOUNT) });

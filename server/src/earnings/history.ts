@@ -20,7 +20,8 @@ import type { Viewpoint } from './viewpoint';
  */
 const DELIVERIES = `
   SELECT id AS order_id, store_name, ended_at AS delivered_at, local_day(ended_at, $4) AS day,
-         due_at, ended_at <= due_at AS on_time, base + tips + bonuses AS payout, pay.*, rating.*
+         due_at, ended_at <= due_at AS on_time, rating.*,
+         pay.*, base + tips + bonuses + adjustments AS payout
     FROM orders
    CROSS JOIN LATERAL (
      SELECT ${PAY_SUMS}, coalesce(sum(amount) FILTER (WHERE type = 'adjustment'), 0) AS adjustments

@@ -1,0 +1,4 @@
+export * from './EarningsScreen';
+export * from './PagedList';
+export * from './PayHelpButton';
+export * from './Receipt';
