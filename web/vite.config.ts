@@ -19,7 +19,7 @@ export default defineConfig({
   plugins: [react(), designTokens(), precompress()],
   build: {
     assetsDir: 'static',
-    rolldownOptions: { input: Object.fromEntries(pages) },
+    rolldownOptions: { input: Object.fromEntries(pages), checks: { bundlerTimings: false } },
     // The map is one large chunk by nature, and loads after the page shows.
     chunkSizeWarningLimit: 1500,
     reportCompressedSize: false,

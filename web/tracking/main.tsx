@@ -1,5 +1,4 @@
-import { bicycle } from 'ionicons/icons';
+import { renderPage } from '../shared';
+import { TrackingPage } from './components/TrackingPage';
 
-import { Notice, renderPage } from '../shared';
-
-renderPage(<Notice icon={bicycle} heading="h1" title="Your order" />);
+renderPage(<TrackingPage />);

@@ -1,10 +1,14 @@
-import type { CustomerPushKind } from '@pannier/domain';
+import {
+  type CustomerPushKind,
+  type NoticeFacts,
+  type NoticeWording,
+  wordNotice,
+} from '@pannier/domain';
 
 import type { Sql } from '../database';
 import type { App } from '../http';
 import { toE164 } from '../phoneNumbers';
 import { LINK_WORKS } from './links';
-import { type NoticeFacts, type NoticeWording, wordNotice } from './noticeWording';
 import { RIDER_FIRST_NAME } from './rows';
 
 // Enough to clear a city's backlog soon after a gateway comes back.
@@ -20,6 +24,7 @@ interface NoticeRow extends NoticeKey, NoticeFacts {
   customerPhone: string | null;
   country: string;
   trackingToken: string;
+  waitEndsAt: string | null;
 }
 
 /** Sends a notice, or gives nothing where this channel cannot reach its customer. */

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import styles from './Icon.module.css';
 
 export interface IconProps {
-  /** An export of `ionicons/icons`, and never text from elsewhere: it is drawn as markup. */
+  /** An export of `ionicons/icons`, or a drawing like one. It is markup, so never pass input. */
   icon: string;
   size?: number;
 }

@@ -1,9 +1,8 @@
-import type { CustomerPushKind } from '@pannier/domain';
+import type { CustomerPushKind } from '../devices';
 
 export interface NoticeFacts {
   storeName: string;
   riderName: string;
-  waitEndsAt: string | null;
   /** The end of the wait on the door's clock, which stays true however late the notice arrives. */
   waitEndsClock: string | null;
 }

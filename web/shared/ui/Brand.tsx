@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import mark from '../../../assets/images/mark.png';
+import styles from './Brand.module.css';
+
+export function Brand(): ReactElement {
+  return (
+    <span className={styles.brand}>
+      <img src={mark} alt="" />
+      Pannier
+    </span>
+  );
+}

@@ -1,0 +1,48 @@
+import type { MapCamera, MapMarker, Tracking } from '@pannier/domain';
+import { locateOutline } from 'ionicons/icons';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '../../shared';
+import { SceneMap } from '../../shared/map';
+import { riderName } from '../wording';
+import styles from './OrderMap.module.css';
+
+export interface OrderMapProps {
+  tracking: Tracking;
+  places: NonNullable<Tracking['places']>;
+}
+
+export function OrderMap({ tracking, places: { store, door } }: OrderMapProps): ReactElement {
+  const [following, setFollowing] = useState(true);
+  const { position } = tracking;
+
+  const markers: MapMarker[] = [
+    { id: 'store', kind: 'store', position: store, label: tracking.storeName },
+    { id: 'door', kind: 'customer', position: door, label: 'Your door' },
+  ];
+  if (position) {
+    const label = `${riderName(tracking)}, your rider`;
+    markers.push({ id: 'rider', kind: 'rider', position, label });
+  }
+  const camera: MapCamera = following
+    ? { mode: 'fit', points: [position ?? store, door] }
+    : { mode: 'free' };
+
+  return (
+    <>
+      <SceneMap
+        label="Map of your delivery"
+        camera={camera}
+        markers={markers}
+        onGesture={() => setFollowing(false)}
+      />
+      {!following && (
+        <div className={styles.recentre}>
+          <Button variant="outline" icon={locateOutline} onClick={() => setFollowing(true)}>
+            Recentre
+          </Button>
+        </div>
+      )}
+    </>
+  );
+}
