@@ -1,0 +1,22 @@
+const ESM_PACKAGES = [
+  'immer',
+  'react-redux',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'cheap-ruler',
+  'nativewind',
+];
+
+function onPlatform(platform) {
+  const preset = `jest-expo/${platform}`;
+  const [packages, ...others] = require(`${preset}/jest-preset`).transformIgnorePatterns;
+  return {
+    preset,
+    roots: ['<rootDir>/test/app'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/app/harness/setup.ts'],
+    transformIgnorePatterns: [packages.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`), ...others],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(onPlatform), testTimeout: 120_000 };

@@ -1,0 +1,3 @@
+export * from './openApp';
+export * from './headless';
+export * from '../../stand-ins/memoryServer';
