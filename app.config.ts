@@ -4,21 +4,33 @@ import { version } from './package.json';
 
 const APP_ID = process.env.PANNIER_APP_ID ?? 'app.pannier.rider';
 
+const BRAND_COLOR = '#07506B';
+const ADAPTIVE_ICON = './assets/images/adaptive-icon.png';
+const STATUS_BAR_ICON = './assets/images/notification-icon.png';
+
 const config: ExpoConfig = {
   name: 'Pannier',
   slug: 'pannier',
   scheme: 'pannier',
   version,
   platforms: ['ios', 'android'],
+  icon: './assets/images/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
+    // Lets an offer through a Focus such as Driving.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: ADAPTIVE_ICON,
+      monochromeImage: ADAPTIVE_ICON,
+      backgroundColor: BRAND_COLOR,
+    },
     allowBackup: false,
     googleServicesFile: process.env.PANNIER_GOOGLE_SERVICES_FILE,
     blockedPermissions: [
@@ -28,7 +40,16 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash.png',
+        imageWidth: 200,
+        backgroundColor: BRAND_COLOR,
+        dark: { backgroundColor: '#061217' },
+      },
+    ],
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
@@ -51,9 +72,18 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
+        androidForegroundServiceIcon: STATUS_BAR_ICON,
       },
     ],
-    'expo-notifications',
+    [
+      'expo-notifications',
+      {
+        icon: STATUS_BAR_ICON,
+        color: BRAND_COLOR,
+        defaultChannel: 'updates',
+        sounds: ['./assets/sounds/offer.wav'],
+      },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.PANNIER_ANDROID_MAPS_KEY }],
   ],
   experiments: { typedRoutes: true },

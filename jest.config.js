@@ -15,7 +15,10 @@ function onPlatform(platform) {
     roots: ['<rootDir>/test/app'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/app/harness/setup.ts'],
-    transformIgnorePatterns: [packages.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`), ...others],
+    transformIgnorePatterns: [
+      packages.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
+      ...others,
+    ],
   };
 }
 
