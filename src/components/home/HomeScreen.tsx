@@ -1,6 +1,7 @@
 import { type ReactElement, useReducer } from 'react';
 
 import { Screen } from '@/src/components/layout';
+import { ZoneMap } from '@/src/components/map';
 import { LocationBanner, NotificationsBanner } from '@/src/components/permissions';
 import { useOrders, useRider } from '@/src/store';
 
@@ -23,6 +24,7 @@ export function HomeScreen(): ReactElement {
       <LocationBanner />
       {rider?.setOfflineAt && <SetOfflineBanner at={rider.setOfflineAt} />}
       <NotificationsBanner />
+      <ZoneMap />
       <OrderQueue onDuty={onDuty} />
     </Screen>
   );
