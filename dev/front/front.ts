@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 
 import proxy from '@fastify/http-proxy';
-import serveFiles from './serveFiles';
+import serveFiles from '@fastify/static';
 import Fastify, { type FastifyInstance } from 'fastify';
 
 import { isThisHost } from '../../server/src/settings';

@@ -1,4 +1,4 @@
-import serveFiles from '../../../dev/front/serveFiles';
+import serveFiles from '@fastify/static';
 
 import { createFront } from '../../../dev/front/front';
 import { APP_DIR } from './builds';
