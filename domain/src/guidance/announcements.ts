@@ -10,6 +10,8 @@ export interface Announcement {
 /** How far before a turn it is told: so many seconds of riding, but never nearer than the metres. */
 const WARNING = { seconds: 30, metres: 200 };
 const COMMAND = { seconds: 7, metres: 35 };
+/** Anything said this close to the warning would be cut off by it. */
+const QUIET = { seconds: 45, metres: 300 };
 const STAGES = ['continue', 'warning', 'command'] as const;
 
 export function spokenDistance(metres: number): string {
@@ -23,7 +25,7 @@ function asClause(instruction: string): string {
 }
 
 /** What there is to say at this place, to a rider going at `speed` metres a second. */
-export function announcementFor(guidance: Guidance, speed: number): Announcement {
+export function announcementFor(guidance: Guidance, speed: number): Announcement | null {
   const { next, toNextM, soonAfter, turnsLeft, arrived } = guidance;
   if (arrived) return { rank: 0, sentence: 'You have arrived.' };
 
@@ -40,5 +42,5 @@ export function announcementFor(guidance: Guidance, speed: number): Announcement
     return at('command', next.instruction + then);
   }
   if (within(WARNING)) return at('warning', `In ${distance}, ${asClause(next.instruction)}`);
-  return at('continue', `Continue for ${distance}`);
+  return within(QUIET) ? null : at('continue', `Continue for ${distance}`);
 }

@@ -1,5 +1,5 @@
 import { decodeLine } from '../routing/line';
-import type { Route, RouteStep } from '../routing/route';
+import type { Route, RouteStep, TrafficLevel } from '../routing/route';
 import { countStartedBy, RouteLine } from './routeLine';
 
 export interface CourseStep extends RouteStep {
@@ -14,6 +14,8 @@ export interface Course {
   route: Route;
   line: RouteLine;
   steps: CourseStep[];
+  /** How far along the last stretch of each kind of jam ends. */
+  jamEndsM: Partial<Record<TrafficLevel, number>>;
 }
 
 /** What lies ahead of a rider. */
@@ -28,9 +30,12 @@ export interface Guidance {
   turnsLeft: number;
   leftM: number;
   leftS: number;
+  /** The worst traffic still to come. */
+  jamAhead: (typeof JAMS)[number] | undefined;
   arrived: boolean;
 }
 
+const JAMS = ['heavy', 'slow'] as const;
 const SOON_AFTER_M = 80;
 const ARRIVED_M = 25;
 
@@ -42,10 +47,13 @@ export function prepareCourse(route: Route): Course {
     toEndS -= step.durationS;
     return placed;
   });
-  return { route, line, steps };
+  const jamEndsM = Object.fromEntries(
+    route.traffic.map(({ level, toIndex }) => [level, line.metresTo(toIndex)]),
+  );
+  return { route, line, steps, jamEndsM };
 }
 
-export function guidanceAt({ line, steps }: Course, alongM: number): Guidance {
+export function guidanceAt({ line, steps, jamEndsM }: Course, alongM: number): Guidance {
   const nextIndex = Math.min(countStartedBy(steps, alongM), steps.length - 1);
   const next = steps[nextIndex];
   if (!next) throw new Error('A route needs at least one step.');
@@ -63,6 +71,7 @@ export function guidanceAt({ line, steps }: Course, alongM: number): Guidance {
     turnsLeft: steps.length - nextIndex,
     leftM,
     leftS: Math.max(0, next.toEndS + current.durationS * shareOfStepLeft),
+    jamAhead: JAMS.find((level) => (jamEndsM[level] ?? 0) > alongM),
     arrived: leftM <= ARRIVED_M,
   };
 }

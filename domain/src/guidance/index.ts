@@ -1,6 +1,7 @@
 export * from './announcements';
 export * from './course';
 export * from './progress';
+export * from './remainder';
 export * from './routeLine';
 export * from './scene';
 export * from './straying';

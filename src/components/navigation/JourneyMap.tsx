@@ -1,0 +1,71 @@
+import type { MapCamera, MapInsets, MapMarker, Stop } from '@pannier/domain';
+import type { ReactElement } from 'react';
+
+import { AppMap } from '@/src/components/map';
+import type { StopWords } from '@/src/components/plan';
+import type { Journey } from '@/src/services/journey';
+
+import { calloutSpot, cornersOf, journeyLines, riderPose, timeDifference } from './journeyScene';
+import { useJourneyState } from './useJourney';
+
+export type MapViewpoint = 'follow' | 'overview' | 'free';
+
+interface JourneyMapProps {
+  journey: Journey;
+  stop: Stop;
+  words: StopWords;
+  viewpoint: MapViewpoint;
+  insets: MapInsets;
+  onGesture: () => void;
+}
+
+export function JourneyMap({
+  journey,
+  stop,
+  words,
+  viewpoint,
+  ...frame
+}: JourneyMapProps): ReactElement {
+  const state = useJourneyState(journey, (whole) => whole);
+  const followed = stop.reached || state.search === 'failed' ? null : state.followed;
+  const ways = followed ? [followed, ...state.alternatives] : [];
+  const rider = state.fix && riderPose(state.fix, followed);
+
+  const markers: MapMarker[] = [
+    { id: 'stop', kind: words.pin, label: words.name, position: stop.point },
+  ];
+  if (followed) {
+    for (const way of state.alternatives) {
+      const others = ways.filter((other) => other !== way).map(({ course }) => course);
+      markers.push({
+        id: way.id,
+        kind: 'callout',
+        label: timeDifference(way, followed),
+        position: calloutSpot(way.course, ...others),
+      });
+    }
+  }
+  if (rider && !stop.reached) markers.push({ id: 'rider', kind: 'rider', label: 'You', ...rider });
+
+  function camera(): MapCamera {
+    if (viewpoint === 'free') return { mode: 'free' };
+    if (!rider || stop.reached) return { mode: 'fit', points: [stop.point] };
+    if (viewpoint === 'follow')
+      return { mode: 'follow', center: rider.position, heading: rider.heading ?? 0 };
+    return {
+      mode: 'fit',
+      points: [stop.point, ...(followed ? ways.flatMap(cornersOf) : [rider.position])],
+    };
+  }
+
+  return (
+    <AppMap
+      label={`Map of the way to ${words.name}`}
+      camera={camera()}
+      lines={stop.reached ? undefined : journeyLines(state, stop.point)}
+      markers={markers}
+      onSelect={journey.choose}
+      {...frame}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import type { Order, Stop } from '@pannier/domain';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { describeStop } from '@/src/components/plan';
+
+import { JourneyMap, type MapViewpoint } from './JourneyMap';
+import { JourneyNotice } from './JourneyNotice';
+import { MapControls } from './MapControls';
+import { ThenTurn } from './ThenTurn';
+import { TripPanel } from './TripPanel';
+import { TurnCard } from './TurnCard';
+import { useJourney, useJourneyState } from './useJourney';
+
+/** The whole trip shows until the rider has gone this far along it. */
+const SET_OFF_M = 20;
+
+interface LegProps {
+  order: Order;
+  stop: Stop;
+}
+
+/** The screen for one stop: the map, the next turn above it and the trip below. */
+export function Leg({ order, stop }: LegProps): ReactElement {
+  const journey = useJourney(stop);
+  const words = describeStop(order, stop.kind);
+  const safe = useSafeAreaInsets();
+  const [top, setTop] = useState(0);
+  const [bottom, setBottom] = useState(0);
+
+  const [chosenViewpoint, setViewpoint] = useState<MapViewpoint>();
+  const underWay = useJourneyState(
+    journey,
+    ({ followed }) => (followed?.footing.alongM ?? 0) > SET_OFF_M,
+  );
+  if ((underWay || stop.reached) && !chosenViewpoint) setViewpoint('follow');
+  const viewpoint = chosenViewpoint ?? 'overview';
+
+  return (
+    <View className="flex-1 bg-page">
+      <JourneyMap
+        journey={journey}
+        stop={stop}
+        words={words}
+        viewpoint={viewpoint}
+        insets={{ top, bottom, left: safe.left, right: safe.right }}
+        onGesture={() => setViewpoint('free')}
+      />
+      <View
+        pointerEvents="box-none"
+        className="gap-2 px-2"
+        style={{ paddingTop: safe.top + 8 }}
+        onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}
+      >
+        <TurnCard journey={journey} stop={stop} words={words} />
+        {!stop.reached && <JourneyNotice journey={journey} />}
+      </View>
+      <View pointerEvents="box-none" className="flex-1 justify-between px-2 pb-7 pt-2">
+        <View pointerEvents="box-none" className="flex-row-reverse items-start justify-between">
+          {!stop.reached && <ThenTurn journey={journey} />}
+        </View>
+        <MapControls viewpoint={viewpoint} onViewpoint={setViewpoint} />
+      </View>
+      <View
+        className="rounded-t-sheet border-t border-line bg-card"
+        style={{ paddingBottom: safe.bottom }}
+        onLayout={({ nativeEvent }) => setBottom(nativeEvent.layout.height)}
+      >
+        <TripPanel journey={journey} order={order} stop={stop} words={words} />
+      </View>
+    </View>
+  );
+}

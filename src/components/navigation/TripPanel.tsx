@@ -1,0 +1,83 @@
+import type { Order, Stop } from '@pannier/domain';
+import { type ReactElement, useState } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { useGoBack } from '@/src/components/layout';
+import { NextAction } from '@/src/components/orders';
+import { BagLabel } from '@/src/components/orders/BagLabel';
+import type { StopWords } from '@/src/components/plan';
+import { Divider, Icon, IconButton, Text } from '@/src/components/ui';
+import type { Journey } from '@/src/services/journey';
+
+import { RouteChoices } from './RouteChoices';
+import { TripFigures } from './TripFigures';
+import { TripSheet } from './TripSheet';
+
+interface TripPanelProps {
+  journey: Journey;
+  order: Order;
+  stop: Stop;
+  words: StopWords;
+}
+
+/** What comes and goes is at the top, so the buttons below never move. */
+export function TripPanel({ journey, order, stop, words }: TripPanelProps): ReactElement {
+  const goBack = useGoBack();
+  const [sheetOpen, setSheetOpen] = useState(false);
+  return (
+    <View className="gap-2 px-gutter py-3">
+      {order.state === 'at_store' && order.pickupCode ? (
+        <BagLabel code={order.pickupCode} customerFirstName={order.customerFirstName} />
+      ) : null}
+      {!stop.reached && (
+        <>
+          <RouteChoices journey={journey} />
+          <TripFigures journey={journey} stop={stop} />
+          <Divider />
+        </>
+      )}
+      <Pressable
+        role="button"
+        onPress={() => setSheetOpen(true)}
+        className="min-h-target flex-row items-center gap-1 active:opacity-60"
+      >
+        <View className="flex-1 pr-2">
+          <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {words.name}
+          </Text>
+          {words.address ? (
+            <Text variant="detail" color="muted" numberOfLines={3} maxFontSizeMultiplier={1.4}>
+              {words.address}
+            </Text>
+          ) : null}
+          {stop.reached && words.notes ? (
+            <Text variant="detail" numberOfLines={3} maxFontSizeMultiplier={1.4} className="pt-1">
+              {words.notes}
+            </Text>
+          ) : null}
+        </View>
+        <Text variant="label" color="accent" maxFontSizeMultiplier={1.4}>
+          More
+        </Text>
+        <Icon name="chevron-up" size={18} color="accent" />
+      </Pressable>
+      <View className="flex-row items-center gap-3">
+        <IconButton
+          large
+          variant="secondary"
+          icon="close"
+          label="Close navigation"
+          onPress={goBack}
+        />
+        <NextAction order={order} className="flex-1" />
+      </View>
+      <TripSheet
+        visible={sheetOpen}
+        onClose={() => setSheetOpen(false)}
+        order={order}
+        stop={stop}
+        words={words}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { formatPoint, type Order, type Point, type Stop } from '@pannier/domain';
+import { useRouter } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { Platform } from 'react-native';
+
+import { CallCustomerButton } from '@/src/components/calls';
+import { StopPlan, type StopWords } from '@/src/components/plan';
+import { Banner, Button, Sheet, Text } from '@/src/components/ui';
+import { useServices } from '@/src/providers/ServicesProvider';
+
+/** Android lets the rider choose among their maps apps. Only the coordinates leave Pannier. */
+function mapsAppUrl(point: Point): string {
+  const place = formatPoint(point);
+  return Platform.OS === 'ios'
+    ? `https://maps.apple.com/?daddr=${place}`
+    : `geo:${place}?q=${place}`;
+}
+
+interface TripSheetProps {
+  visible: boolean;
+  onClose: () => void;
+  order: Order;
+  stop: Stop;
+  words: StopWords;
+}
+
+export function TripSheet({ visible, onClose, order, stop, words }: TripSheetProps): ReactElement {
+  const router = useRouter();
+  const { links } = useServices();
+  const [noMapsApp, setNoMapsApp] = useState(false);
+
+  const goToOrder = (orderId: string): void => {
+    onClose();
+    if (orderId !== order.id) router.replace(`/orders/${orderId}/navigation`);
+  };
+
+  return (
+    <Sheet visible={visible} title={words.task} onClose={onClose}>
+      {words.address ? <Text selectable>{words.address}</Text> : null}
+      {words.notes ? (
+        <Banner tone="neutral" icon="chatbox-ellipses-outline" message={words.notes} />
+      ) : null}
+      <StopPlan onOpen={goToOrder} />
+      <CallCustomerButton order={order} />
+      <Button
+        variant="secondary"
+        icon="open-outline"
+        label="Open in another maps app"
+        onPress={() => links.open(mapsAppUrl(stop.point)).catch(() => setNoMapsApp(true))}
+      />
+      {noMapsApp && <Banner tone="warning" message="This phone has no other maps app." />}
+    </Sheet>
+  );
+}

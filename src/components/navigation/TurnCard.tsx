@@ -1,0 +1,90 @@
+import { distanceM, formatDistance, type RouteStep, type Stop } from '@pannier/domain';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import type { StopWords } from '@/src/components/plan';
+import { Icon, type IconName, Text, usePalette } from '@/src/components/ui';
+import { pinLooks } from '@/src/design-system/mapLook';
+import type { Journey, JourneyState } from '@/src/services/journey';
+import { classes } from '@/src/utils/classes';
+
+import { useSignLook } from './signLook';
+import { TurnArrow } from './TurnArrow';
+import { useJourneyState } from './useJourney';
+
+const TURN_NOW_M = 15;
+
+/** With neither a turn nor an icon, something is being waited for. */
+interface Sign {
+  headline: string;
+  detail: string;
+  step?: RouteStep;
+  icon?: IconName;
+}
+
+function signFor({ fix, followed, search }: JourneyState, stop: Stop, words: StopWords): Sign {
+  if (stop.reached || (search === 'none' && followed?.guidance.arrived)) {
+    return { icon: pinLooks[words.pin].icon, headline: 'You have arrived', detail: words.task };
+  }
+  if (!fix) return { headline: 'Finding you…', detail: 'Waiting for a GPS signal' };
+  if (search === 'failed') {
+    return {
+      icon: 'compass',
+      headline: `${formatDistance(distanceM(fix, stop.point))} away`,
+      detail: 'In a straight line',
+    };
+  }
+  if (!followed) return { headline: 'Finding a route…', detail: words.task };
+  if (search === 'searching') return { headline: 'Re-routing…', detail: words.task };
+
+  const { next, toNextM } = followed.guidance;
+  return {
+    step: next,
+    headline: toNextM < TURN_NOW_M ? 'Now' : formatDistance(toNextM),
+    detail: next.turn === 'arrive' ? words.name : next.street || next.instruction,
+  };
+}
+
+interface TurnCardProps {
+  journey: Journey;
+  stop: Stop;
+  words: StopWords;
+}
+
+/** The next turn, to be read at a glance: arrow, distance, street. */
+export function TurnCard({ journey, stop, words }: TurnCardProps): ReactElement {
+  const palette = usePalette();
+  const { ground, color } = useSignLook();
+  const state = useJourneyState(journey, (whole) => whole);
+  const { headline, detail, step, icon } = signFor(state, stop, words);
+  return (
+    <View
+      accessible
+      role="heading"
+      aria-label={`${headline}: ${step?.instruction ?? detail}`}
+      className={classes('min-h-28 flex-row items-center gap-4 rounded-sheet px-4 py-2', ground)}
+    >
+      {step && <TurnArrow turn={step.turn} exit={step.exit} size={60} color={color} />}
+      {icon && <Icon name={icon} size={40} color={color} />}
+      {!step && !icon && <ActivityIndicator aria-hidden size="large" color={palette[color]} />}
+      <View className="flex-1">
+        <Text
+          variant={step ? 'display' : 'title'}
+          color={color}
+          tabular
+          maxFontSizeMultiplier={1.2}
+        >
+          {headline}
+        </Text>
+        <Text
+          variant={step ? 'subheading' : 'body'}
+          color={color}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
+          {detail}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import { formatDuration } from '@pannier/domain';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Text } from '@/src/components/ui';
+import { useTimes } from '@/src/hooks/useTimes';
+import { classes } from '@/src/utils/classes';
+
+import { describeStop } from './describeStop';
+import type { OrderStop } from './useStopPlan';
+
+interface PlannedStopRowProps {
+  stop: OrderStop;
+  /** From 1. */
+  place: number;
+  last: boolean;
+  onPress: () => void;
+}
+
+export function PlannedStopRow({ stop, place, last, onPress }: PlannedStopRowProps): ReactElement {
+  const { order, kind, etaAt, lateS } = stop;
+  const { clock } = useTimes();
+  const next = place === 1;
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="min-h-action flex-row items-center gap-3 px-4 active:bg-fill"
+    >
+      <View className="items-center self-stretch">
+        <View className={classes('w-0.5 flex-1 bg-line', next && 'opacity-0')} />
+        <View
+          className={classes(
+            'h-7 w-7 items-center justify-center rounded-full',
+            next ? 'bg-accent' : 'bg-fill',
+          )}
+        >
+          <Text variant="label" color={next ? 'onAccent' : 'ink'} maxFontSizeMultiplier={1.2}>
+            {place}
+          </Text>
+        </View>
+        <View className={classes('w-0.5 flex-1 bg-line', last && 'opacity-0')} />
+      </View>
+      <View className="flex-1 py-2">
+        <Text variant={next ? 'strong' : 'body'} numberOfLines={2}>
+          {describeStop(order, kind).task}
+        </Text>
+        <Text variant="detail" color="muted" numberOfLines={1}>
+          {kind === 'pickup'
+            ? `For ${order.customerFirstName}`
+            : `Due ${clock(order.dueAt)} · ${order.dropArea}`}
+        </Text>
+      </View>
+      <View className="items-end">
+        <Text variant="strong" tabular maxFontSizeMultiplier={1.4}>
+          {clock(etaAt)}
+        </Text>
+        {lateS > 0 && (
+          <Text variant="caption" color="warning" maxFontSizeMultiplier={1.4}>
+            {formatDuration(lateS)} late
+          </Text>
+        )}
+      </View>
+    </Pressable>
+  );
+}

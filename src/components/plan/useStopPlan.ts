@@ -1,0 +1,88 @@
+import {
+  compareSchedules,
+  estimateRide,
+  isActive,
+  legalSequences,
+  MINUTE_MS,
+  type Order,
+  type PlannedStop,
+  type Point,
+  scheduleStops,
+  SECOND_MS,
+  type StopPlan,
+  stopsOf,
+  type Vehicle,
+} from '@pannier/domain';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useStore } from 'react-redux';
+
+import {
+  type RootState,
+  selectLatestFix,
+  useActiveOrders,
+  useOrders,
+  useRider,
+  useServerClock,
+} from '@/src/store';
+import { useGetStopPlanQuery } from '@/src/store/api/routesApi';
+
+export interface OrderStop extends PlannedStop {
+  order: Order;
+}
+
+/** The server's plan, asked for only while there is more than one order to weigh. */
+export function useServerPlan(): StopPlan | undefined {
+  const { orders } = useOrders();
+  const needed = orders.length > 1 && orders.some(({ state }) => isActive(state));
+  const versions = orders
+    .map(({ id, version }) => `${id} ${version}`)
+    .sort()
+    .join();
+  const { data } = useGetStopPlanQuery(needed ? versions : skipToken, {
+    pollingInterval: MINUTE_MS,
+  });
+  return needed ? data : undefined;
+}
+
+function estimatePlan(
+  orders: Order[],
+  from: Point | null,
+  vehicle: Vehicle,
+  nowMs: number,
+): PlannedStop[] {
+  const [best = []] = legalSequences(orders)
+    .map((stops) =>
+      scheduleStops(
+        stops,
+        (before, { point }) =>
+          estimateRide(before?.point ?? from ?? point, point, vehicle).durationS,
+        nowMs,
+      ),
+    )
+    .sort(compareSchedules);
+  return best.map(({ stop: { orderId, kind }, arrivalS, lateS }) => ({
+    orderId,
+    kind,
+    lateS,
+    etaAt: new Date(nowMs + arrivalS * SECOND_MS).toISOString(),
+  }));
+}
+
+/** The stops still to make, in order. With no plan from the server, the phone makes its own. */
+export function useStopPlan(): OrderStop[] {
+  const orders = useActiveOrders();
+  const vehicle = useRider()?.vehicleType ?? 'bike';
+  const store = useStore<RootState>();
+  const now = useServerClock();
+  const toMake = orders.flatMap(stopsOf);
+  const planned = (useServerPlan()?.stops ?? []).filter((stop) =>
+    toMake.some(({ orderId, kind }) => orderId === stop.orderId && kind === stop.kind),
+  );
+  const stops =
+    planned.length === toMake.length
+      ? planned
+      : estimatePlan(orders, selectLatestFix(store.getState()), vehicle, now());
+  return stops.flatMap((stop) =>
+    orders.filter(({ id }) => id === stop.orderId).map((order) => ({ ...stop, order })),
+  );
+}

@@ -1,0 +1,3 @@
+export * from './Journey';
+export type { JourneyState } from './journeyState';
+export { isOn, secondsSlower, type Way } from './way';
