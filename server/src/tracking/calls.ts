@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
-import { relayCallSchema } from '@pannier/domain';
+import { type RelayCall, relayCallSchema } from '@pannier/domain';
 
 import { caller } from '../auth';
 import type { Sql } from '../database';
@@ -11,6 +12,8 @@ import { toE164 } from '../phoneNumbers';
 
 // Each call costs the operator a relay session.
 const CALLS_PER_RIDER_MINUTE = 10;
+// Shorter than the app waits, so that a hanging relay is not taken for a lost signal.
+const RELAY_WAIT_MS = 7000;
 
 interface CallRow {
   riderPhone: string;
@@ -35,6 +38,19 @@ async function callFor(sql: Sql, riderId: string, orderId: string): Promise<Call
   return { orderId, riderPhone: row.riderPhone, customerPhone };
 }
 
+async function askRelay({ gateways, log }: App, id: string, call: CallRequest): Promise<RelayCall> {
+  if (!gateways.call)
+    throw new ApiError(409, 'call_unavailable', 'Calling customers is not set up.');
+  const relay = await Promise.race([
+    gateways.call.connect(id, call).catch((err) => log.warn({ err }, 'the call relay failed')),
+    sleep(RELAY_WAIT_MS, undefined, { ref: false }),
+  ]);
+  // The app would try a 5xx twice more, with the rider standing at the door.
+  if (!relay)
+    throw new ApiError(424, 'call_failed', 'The call service is not answering right now.');
+  return relay;
+}
+
 export function registerCalls(app: App): void {
   app.post(
     '/orders/:id/call',
@@ -48,16 +64,7 @@ export function registerCalls(app: App): void {
     },
     async (request) => {
       const call = await callFor(app.db, caller(request).accountId, request.params.id);
-      if (!app.gateways.call) {
-        throw new ApiError(409, 'call_unavailable', 'Calling customers is not set up.');
-      }
-      const relay = await app.gateways.call
-        .connect(idempotencyKey(request) ?? randomUUID(), call)
-        .catch((err) => {
-          request.log.warn({ err }, 'the call relay failed');
-          // The app would try a 5xx twice more, with the rider standing at the door.
-          throw new ApiError(424, 'call_failed', 'The call service is not answering right now.');
-        });
+      const relay = await askRelay(app, idempotencyKey(request) ?? randomUUID(), call);
       return writeOnce(request, async () => relay, call.orderId);
     },
   );
