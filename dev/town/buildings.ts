@@ -2,7 +2,6 @@ import { chance, locate } from './ground';
 import { streetEastOf } from './names';
 import type { Address, Store } from './places';
 import {
-  between,
   blocksApart,
   type Cell,
   DIAGONALS,

@@ -82,7 +82,9 @@ export async function readFeatures(
         ({ type, role }) => type === 'way' && (role === 'inner') === inner,
       );
       return joinWays(ways.map(({ ref }) => outlines.get(ref) ?? []))
-        .map((chain) => nodes.of([...chain, ...chain.slice(0, 1)]))
+        .map((chain) =>
+          nodes.of(chain[0] === chain.at(-1) ? chain : [...chain, ...chain.slice(0, 1)]),
+        )
         .filter((ring) => ring.length > 3);
     };
     for (const polygon of polygonsOf(ringsOf(false), ringsOf(true))) addArea(tags, polygon);

@@ -1,5 +1,4 @@
 import type { MapScene } from '@pannier/domain';
-// eslint-disable-next-line import/no-unresolved -- Vite turns this into the file's address.
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url';
 import { type ReactElement, useSyncExternalStore } from 'react';
 
