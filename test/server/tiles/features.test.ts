@@ -79,7 +79,7 @@ test.each([
   ['it is in another format', '<?xml version="1.0"?><osm></osm>'],
   ['it is cut short', encodeOsmPbf(oneStreet()).subarray(0, -5)],
   ['it holds no roads', encodeOsmPbf(new Survey())],
-  ['it holds no roads', ''],
+  ['it is cut short', ''],
   [
     'incorrect data check',
     Buffer.concat([encodeOsmPbf(oneStreet()).subarray(0, -4), Buffer.alloc(4)]),
