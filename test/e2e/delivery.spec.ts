@@ -23,6 +23,7 @@ test('a rider signs in and carries an order to the door', async ({ page, phone, 
     store_name: 'Corner Grocer',
     pickup_code: 'K-204',
     drop_address: '12 Willow Lane, Northgate',
+    drop_area: 'Northgate',
     notes: 'Ring twice',
   });
   await page.getByRole('button', { name: /Corner Grocer/ }).click();

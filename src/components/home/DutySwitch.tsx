@@ -6,7 +6,7 @@ import { Icon, Text, Toggle, usePalette } from '@/src/components/ui';
 import { useFailureToast } from '@/src/hooks/useFailureToast';
 import { useSettled } from '@/src/hooks/useSettled';
 import { useServices } from '@/src/providers/ServicesProvider';
-import { type Failure, setDuty, useAction, useActiveOrders } from '@/src/store';
+import { type Failure, setDuty, useAction, useActiveOrders, useLocationProblem } from '@/src/store';
 import { classes } from '@/src/utils/classes';
 
 function describeDuty(onDuty: boolean, activeCount: number): string {
@@ -26,6 +26,8 @@ export function DutySwitch({ onDuty, onLocationNeeded }: DutySwitchProps): React
   const duty = useAction(setDuty);
   const settled = useSettled(String(onDuty));
   const activeCount = useActiveOrders().length;
+  const problem = useLocationProblem();
+  const needsLocation = !onDuty && (problem === 'denied' || problem === 'switchedOff');
   const color = onDuty ? 'success' : 'onAccent';
 
   const explain = (failure: Failure): void => {
@@ -59,7 +61,7 @@ export function DutySwitch({ onDuty, onLocationNeeded }: DutySwitchProps): React
           {onDuty ? 'Online' : 'Offline'}
         </Text>
         <Text variant="detail" color={color} maxFontSizeMultiplier={1.5}>
-          {describeDuty(onDuty, activeCount)}
+          {needsLocation ? 'Location is needed first' : describeDuty(onDuty, activeCount)}
         </Text>
       </View>
       <Toggle on={onDuty} tone="success" />

@@ -3,6 +3,7 @@ import { type ReactElement, useReducer } from 'react';
 import { Screen } from '@/src/components/layout';
 import { ZoneMap } from '@/src/components/map';
 import { LocationBanner, NotificationsBanner } from '@/src/components/permissions';
+import { StopPlan } from '@/src/components/plan';
 import { useOrders, useRider } from '@/src/store';
 
 import { DutySwitch } from './DutySwitch';
@@ -25,6 +26,7 @@ export function HomeScreen(): ReactElement {
       {rider?.setOfflineAt && <SetOfflineBanner at={rider.setOfflineAt} />}
       <NotificationsBanner />
       <ZoneMap />
+      <StopPlan />
       <OrderQueue onDuty={onDuty} />
     </Screen>
   );

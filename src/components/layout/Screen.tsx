@@ -1,7 +1,9 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { type ReactElement, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FormScroll } from '@/src/components/ui';
 
 import { TopBar } from './TopBar';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -57,14 +59,13 @@ export function Screen({
             <TopBar title={title} subtitle={subtitle} back={back ?? !isTab} />
           )}
           {scroll ? (
-            <ScrollView
+            <FormScroll
               key={topic}
-              keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
               contentContainerClassName="grow gap-4 p-gutter"
             >
               {children}
-            </ScrollView>
+            </FormScroll>
           ) : (
             <View className="flex-1">{children}</View>
           )}

@@ -1,6 +1,7 @@
 import { formatDistance, isOnBoard, type Order } from '@pannier/domain';
 import { type ReactElement, useState } from 'react';
 
+import { CallCustomerButton } from '@/src/components/calls';
 import { Button } from '@/src/components/ui';
 
 import { StopCard } from './StopCard';
@@ -29,6 +30,7 @@ export function DropOffCard({ order }: DropOffCardProps): ReactElement {
           onPress={() => setRevealed(!revealed)}
         />
       )}
+      {order.state !== 'offered' && <CallCustomerButton order={order} />}
     </StopCard>
   );
 }

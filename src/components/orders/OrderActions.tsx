@@ -1,12 +1,12 @@
 import type { Order } from '@pannier/domain';
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button, IconButton } from '@/src/components/ui';
+import { Button } from '@/src/components/ui';
 import { useFailureToast } from '@/src/hooks/useFailureToast';
 import { declineOffer, useAction } from '@/src/store';
 
+import { NavigateButton } from './NavigateButton';
 import { NextAction } from './NextAction';
 import { OfferTimer } from './OfferTimer';
 import { useLeaveOrder } from './useLeaveOrder';
@@ -16,7 +16,6 @@ interface OrderActionsProps {
 }
 
 export function OrderActions({ order }: OrderActionsProps): ReactElement {
-  const router = useRouter();
   const leave = useLeaveOrder();
   const showFailure = useFailureToast();
   const decline = useAction(declineOffer);
@@ -24,7 +23,7 @@ export function OrderActions({ order }: OrderActionsProps): ReactElement {
   return (
     <>
       {offered && <OfferTimer expiresAt={order.offerExpiresAt} />}
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row gap-2">
         {offered ? (
           <Button
             label="Decline"
@@ -34,13 +33,7 @@ export function OrderActions({ order }: OrderActionsProps): ReactElement {
             onPress={() => decline.run(order.id).then(leave, showFailure)}
           />
         ) : (
-          <IconButton
-            icon="navigate"
-            label="Navigate"
-            variant="secondary"
-            large
-            onPress={() => router.navigate(`/orders/${order.id}/navigation`)}
-          />
+          <NavigateButton orderId={order.id} />
         )}
         <NextAction order={order} className="flex-1" />
       </View>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/src/components/layout';
+import { AddedMinutes } from '@/src/components/plan';
 import { Text } from '@/src/components/ui';
 
 import { BagLabel } from './BagLabel';
@@ -13,6 +14,7 @@ import { OrderActions } from './OrderActions';
 import { OrderBadges } from './OrderBadges';
 import { PickupCard } from './PickupCard';
 import { ProgressCard } from './ProgressCard';
+import { TripMap } from './TripMap';
 
 export interface OrderDetailProps {
   order: Order;
@@ -42,9 +44,12 @@ export function OrderDetail({ order }: OrderDetailProps): ReactElement {
         </View>
         <DueLine dueAt={order.dueAt} />
       </View>
+      {offered && <AddedMinutes order={order} />}
+      {offered && <TripMap order={order} />}
       {!onBoard && <PickupCard order={order} />}
+      {atStore && <ItemsCard order={order} />}
       <DropOffCard order={order} />
-      <ItemsCard order={order} />
+      {!atStore && <ItemsCard order={order} />}
       {onBoard && <PickupCard order={order} />}
       <ProgressCard order={order} />
     </Screen>

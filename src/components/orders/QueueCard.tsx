@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AddedMinutes } from '@/src/components/plan';
 import { Card, IconTile, Text } from '@/src/components/ui';
 
 import { DueLine } from './DueLine';
@@ -24,7 +25,7 @@ export function QueueCard({ order }: QueueCardProps): ReactElement {
         <IconTile icon={onBoard ? 'bag-check' : 'storefront'} solid={!offered} />
         <View className="flex-1">
           <View className="flex-row items-start gap-3">
-            <Text variant="subheading" numberOfLines={2} className="flex-1">
+            <Text variant="subheading" numberOfLines={3} className="flex-1">
               {order.storeName}
             </Text>
             <Text variant="subheading" tabular maxFontSizeMultiplier={1.4}>
@@ -38,6 +39,7 @@ export function QueueCard({ order }: QueueCardProps): ReactElement {
       </View>
       <OrderBadges order={order} withState={!offered} />
       <DueLine dueAt={order.dueAt} />
+      {offered && <AddedMinutes order={order} />}
       {offered && <OfferTimer expiresAt={order.offerExpiresAt} />}
     </Card>
   );

@@ -101,7 +101,7 @@ export function ProofScreen({ order }: ProofScreenProps): ReactElement {
       )}
       <TextField
         label="Note (optional)"
-        placeholder="Left with the neighbour"
+        placeholder="Who took it, or where you left it"
         multiline
         maxLength={MAX_NOTE_LENGTH}
         value={proof.note}

@@ -20,6 +20,9 @@ const styles = StyleSheet.create({
     borderBottomWidth: 0,
     color: 'transparent',
     opacity: 0.02,
+    // Wherever a tap lands, the caret is then after the last digit.
+    fontSize: 1,
+    textAlign: 'left',
   },
 });
 

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from './Button';
 import { FieldError } from './FieldError';
+import { FormScroll } from './FormScroll';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -41,11 +42,7 @@ export function Dialog({
       className="items-center justify-center px-5 pb-12"
     >
       <View className="w-full max-w-96 shrink rounded-sheet border border-line bg-card">
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerClassName="gap-3 p-5"
-        >
+        <FormScroll alwaysBounceVertical={false} contentContainerClassName="gap-3 p-5">
           <Text role="heading" variant="heading">
             {title}
           </Text>
@@ -62,7 +59,7 @@ export function Dialog({
             />
             <Button label={cancelLabel} variant="secondary" disabled={busy} onPress={onCancel} />
           </View>
-        </ScrollView>
+        </FormScroll>
       </View>
     </Overlay>
   );

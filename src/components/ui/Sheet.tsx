@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -12,6 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { motion } from '@/src/design-system';
 
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -70,13 +71,9 @@ export function Sheet({
               </View>
             </View>
           </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerClassName="gap-4 px-gutter pb-4"
-          >
+          <FormScroll alwaysBounceVertical={false} contentContainerClassName="gap-4 px-gutter pb-4">
             {children}
-          </ScrollView>
+          </FormScroll>
           {footer ? <View className="gap-2 px-gutter pb-4 pt-1">{footer}</View> : null}
         </View>
       </Animated.View>

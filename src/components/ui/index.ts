@@ -12,6 +12,7 @@ export * from './Divider';
 export * from './Explainer';
 export * from './FieldError';
 export * from './FormField';
+export * from './FormScroll';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
