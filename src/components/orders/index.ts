@@ -1,3 +1,4 @@
+export * from './BagLabel';
 export * from './NextAction';
 export * from './OrderDetail';
 export * from './OrderGate';
