@@ -1,6 +1,5 @@
 import * as z from 'zod';
 
-import type { Rider } from '../accounts';
 import { instantSchema, latitudeSchema, longitudeSchema } from '../common';
 
 /** An alert that no agent acknowledges within this goes to the on-call contact. */
@@ -16,9 +15,3 @@ export const emergencySchema = z.object({
   fixAgeS: z.number().nullish(),
 });
 export type Emergency = z.infer<typeof emergencySchema>;
-
-/** The number that one tap on Emergency dials. */
-export function firstEmergencyNumber(rider: Rider): string {
-  const contact = rider.emergencyDialsFirst === 'contact' ? rider.emergencyContactPhone : null;
-  return contact ?? rider.zone.emergencyNumber;
-}

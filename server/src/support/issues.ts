@@ -10,6 +10,7 @@ import {
 import type { Sql } from '../database';
 import { ApiError, notFound } from '../http';
 import { belongsTo, holdOrder, type OrderRow, refusal } from '../orders';
+import { startCustomerWait } from '../tracking';
 import { addMessage, type HeldTicket, openTicket } from './tickets';
 
 const ISSUES: Record<IssueKind, { category: TicketCategory; opening: string }> = {
@@ -42,6 +43,7 @@ async function waitForCustomer(tx: Sql, ticket: HeldTicket, order: OrderRow): Pr
   if (ticket.waitEndsAt) return;
   const endsAt = new Date(Date.parse(order.readAt) + CUSTOMER_WAIT_MIN * MINUTE_MS).toISOString();
   await tx.run('UPDATE support_tickets SET wait_ends_at = $2 WHERE id = $1', [ticket.id, endsAt]);
+  await startCustomerWait(tx, order.id, endsAt);
 }
 
 /** Gives the id of the ticket that holds all of this order's reports of that kind. */

@@ -29,12 +29,17 @@ export function registerTicketRoutes(app: App): void {
       config: riderConfig,
       schema: {
         summary: "The rider's latest tickets, open ones first",
+        querystring: z.object({
+          only: z.literal('news').optional().describe('Unread, or written in within a day'),
+        }),
         response: { 200: ticketListSchema },
       },
     },
-    async (request) => ({
-      tickets: await ticketsOfRider(app.db, caller(request).accountId, LISTED_TICKETS),
-    }),
+    async (request) => {
+      const { accountId } = caller(request);
+      const onlyNews = request.query.only === 'news';
+      return { tickets: await ticketsOfRider(app.db, accountId, LISTED_TICKETS, onlyNews) };
+    },
   );
 
   app.post(

@@ -14,6 +14,8 @@ const PREVIEW_LENGTH = 140;
 const MESSAGES_PER_PAGE = 200;
 const LINKABLE_ORDERS = 15;
 
+const UNREAD = `support_messages.id > rider_read_id AND author <> 'rider'`;
+
 /**
  * Reads the rows of `support_tickets` that `chosen` selects, in its order. A route's reply schema
  * leaves out what only agents may see.
@@ -29,7 +31,7 @@ export function readTickets(sql: Sql, chosen: string, values: unknown[]): Promis
             (SELECT json_build_object('id', id, 'name', display_name)
                FROM agents WHERE id = t.agent_id) AS taken_by,
             (SELECT count(*) FROM support_messages
-              WHERE ticket_id = t.id AND id > rider_read_id AND author <> 'rider') AS unread,
+              WHERE ticket_id = t.id AND ${UNREAD}) AS unread,
             (SELECT json_build_object(
                       'raisedAt', raised_at, 'acknowledgedAt', acknowledged_at, 'safeAt', safe_at)
                FROM emergency_alerts WHERE ticket_id = t.id) AS alert
@@ -48,11 +50,20 @@ export async function readTicket(sql: Sql, ticketId: string): Promise<InboxTicke
 }
 
 /** The rider's tickets: those still open first, each part by its last message. */
-export function ticketsOfRider(sql: Sql, riderId: string, limit: number): Promise<InboxTicket[]> {
+export function ticketsOfRider(
+  sql: Sql,
+  riderId: string,
+  limit: number,
+  onlyNews = false,
+): Promise<InboxTicket[]> {
   return readTickets(
     sql,
-    `WHERE rider_id = $1 ORDER BY state = 'closed', last_message_at DESC LIMIT $2`,
-    [riderId, limit],
+    `WHERE rider_id = $1 AND (NOT $3 OR last_message_at > now() - interval '1 day' OR EXISTS (
+       SELECT FROM support_messages
+        WHERE ticket_id = support_tickets.id AND ${UNREAD}
+     ))
+     ORDER BY state = 'closed', last_message_at DESC LIMIT $2`,
+    [riderId, limit, onlyNews],
   );
 }
 
