@@ -1,0 +1,6 @@
+import './console.css';
+
+import { renderPage } from '../shared';
+import { Console } from './Console';
+
+renderPage(<Console />);
