@@ -1,0 +1,2 @@
+export * from './EmergencyButton';
+export * from './OpenAlertBanner';

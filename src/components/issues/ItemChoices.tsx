@@ -1,0 +1,46 @@
+import type { OrderItem } from '@pannier/domain';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Badge, Icon, Text } from '@/src/components/ui';
+
+interface ItemChoicesProps {
+  items: OrderItem[];
+  /** Places in `items`. */
+  ticked: number[];
+  onChange: (ticked: number[]) => void;
+}
+
+export function ItemChoices({ items, ticked, onChange }: ItemChoicesProps): ReactElement {
+  return (
+    <View>
+      {items.map(({ name, qty, perishable }, place) => {
+        const isTicked = ticked.includes(place);
+        return (
+          <Pressable
+            key={place}
+            role="checkbox"
+            aria-checked={isTicked}
+            onPress={() =>
+              onChange(isTicked ? ticked.filter((other) => other !== place) : [...ticked, place])
+            }
+            className="min-h-target flex-row items-center gap-3 py-1 active:opacity-60"
+          >
+            <Icon
+              name={isTicked ? 'checkbox' : 'square-outline'}
+              size={26}
+              color={isTicked ? 'accent' : 'edge'}
+            />
+            <Text className="flex-1">
+              <Text variant="strong" color="muted" tabular>
+                {qty}×
+              </Text>{' '}
+              {name}
+            </Text>
+            {perishable && <Badge icon="snow" label="Chilled" />}
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

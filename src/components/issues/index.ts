@@ -1,0 +1,3 @@
+export * from './CustomerWait';
+export * from './ItemChecklist';
+export * from './ReportIssueButton';

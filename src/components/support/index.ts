@@ -1,0 +1,4 @@
+export * from './NewTicketScreen';
+export * from './ThreadScreen';
+export * from './TicketsScreen';
+export * from './useUnreadTickets';

@@ -1,0 +1,4 @@
+export * from './emergency';
+export * from './sending';
+export * from './threads';
+export * from './tickets';
