@@ -5,7 +5,6 @@ import type { PhoneServices } from '@/src/services';
 
 import type { Disk } from './disk';
 import type { Lane } from './queue/lanes';
-import type { SessionEnd } from './slices/sessionSlice';
 import type { InTurn } from './turns';
 
 /**
@@ -16,7 +15,10 @@ export interface Session {
   riderId: string;
   /** Rejects while the keychain cannot be read. */
   token(): Promise<string>;
-  end(reason: SessionEnd | null): Promise<void>;
+  /** The server no longer takes the token. */
+  expire(): Promise<void>;
+  /** The rider is having the token revoked, so a refusal of it is no news. */
+  leaving?: boolean;
   lanes: Map<string, Lane>;
   lastPingAtMs?: number;
   sendOnSocket?: (event: ClientEvent) => boolean;

@@ -16,10 +16,12 @@ export {
 export { failOrder, takeStep } from './orders/steps';
 export { askPermission, type LocationProblem } from './permissions';
 export { capturePhoto } from './photos';
-export { selectWaitingEntries, sendQueue } from './queue';
+export { selectWaitingEntries, selectWaitingPingCount } from './queue';
 export { type Runtime, startRuntime } from './runtime';
-export { endSession, openSession, signOut, verifyCode } from './session/actions';
+export { endSession, openSession, verifyCode } from './session/actions';
 export { setDuty } from './session/duty';
+export { deleteMyData, signOut } from './session/leaving';
+export { catchUp } from './session/work';
 export { type Notice, noticeDismissed } from './slices/noticesSlice';
 export { type Permissions, requestedScreenOpened, selectLatestFix } from './slices/phoneSlice';
 export type { QueueEntry } from './slices/queueSlice';

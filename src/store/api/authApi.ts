@@ -1,11 +1,4 @@
-import {
-  type Challenge,
-  challengeSchema,
-  type Done,
-  doneSchema,
-  type Login,
-  type SetPassword,
-} from '@pannier/domain';
+import { type Challenge, challengeSchema, type Login, type SetPassword } from '@pannier/domain';
 
 import { api } from './api';
 import type { ApiRequest } from './transport';
@@ -24,9 +17,6 @@ export const authApi = api.injectEndpoints({
     }),
     resendCode: build.mutation<Challenge, Pick<Challenge, 'challengeId'>>({
       query: (challenge) => askForCode('/auth/resend', challenge),
-    }),
-    logout: build.mutation<Done, void>({
-      query: () => ({ url: '/auth/logout', method: 'POST', reply: doneSchema }),
     }),
   }),
 });

@@ -98,7 +98,7 @@ export function callServer<Reply>(
         : connectionChanged({ reachable: true }),
     );
     if (reply?.success) return reply.data;
-    if (status === 401) await session?.end('expired');
+    if (status === 401) await session?.expire();
     throw { ...refusal, status };
   };
 }

@@ -18,7 +18,8 @@ export interface QueuedStep {
 export const queuedSteps = defineQueuedCall({
   kind: 'step',
   lane: ({ orderId }: QueuedStep) => orderLane(orderId),
-  label: ({ step, storeName }) => `${STATE_LABELS[step.state]} · ${storeName}`,
+  label: ({ step }) => STATE_LABELS[step.state],
+  subject: ({ storeName }) => storeName,
   request: ({ orderId, step: { state, ...tap }, photo }) => ({
     method: 'POST',
     reply: orderSchema,

@@ -30,6 +30,7 @@ function enqueue<Payload>(
       kind: call.kind,
       lane,
       label: call.label(payload),
+      subject: call.subject?.(payload),
       queuedAtMs: dispatch(serverNowMs()),
       payload,
     };

@@ -17,6 +17,7 @@ export interface CallKind<Payload, Reply> {
   lane(payload: Payload): string;
   /** What the list of waiting work calls it. */
   label(payload: Payload): string | null;
+  subject?(payload: Payload): string;
   request(payload: Payload): ApiRequest<Reply>;
   /** Dispatched while the entry is still queued, so that no screen sees a gap between the two. */
   onSent?(reply: Reply, payload: Payload): Reaction;

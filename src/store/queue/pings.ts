@@ -1,6 +1,6 @@
 import { doneSchema, type Ping, type PingBatch } from '@pannier/domain';
 
-import type { AppThunk } from '../store';
+import type { AppThunk, RootState } from '../store';
 import { defineQueuedCall } from './defineQueuedCall';
 import { changeEntry, pingsOf } from './entries';
 import { PINGS_LANE } from './kinds';
@@ -35,4 +35,9 @@ export function queuePing(ping: Ping): AppThunk<Promise<unknown>> {
       ? dispatch(changeEntry({ ...newest, payload: { pings: [...pingsOf(newest), ping] } }))
       : dispatch(pingBatch.enqueue({ pings: [ping] }));
   };
+}
+
+export function selectWaitingPingCount({ queue }: RootState): number {
+  const batches = queue.entries.filter(({ lane }) => lane === PINGS_LANE);
+  return batches.reduce((count, batch) => count + pingsOf(batch).length, 0);
 }

@@ -1,5 +1,3 @@
-import { countOf } from '@pannier/domain';
-
 import { type ApiRequest, callServer } from '../api/transport';
 import { type Failure, ignoreFailure, isRefusal, toFailure } from '../failure';
 import { noticeRaised } from '../slices/noticesSlice';
@@ -41,8 +39,9 @@ function refuse(entry: QueueEntry, kind: AnyKind, refusal: Failure): AppThunk<Pr
       dispatch(
         noticeRaised({
           lane: entry.lane,
-          title: `${countOf(refused.length, 'update')} did not go through`,
+          title: entry.subject ?? 'An update did not go through',
           reason: refusal.message,
+          forSupport: Boolean(kind.handOver),
           refused: Object.fromEntries(refused.map(({ id, label }) => [id, label ?? ''])),
         }),
       );

@@ -1,20 +1,20 @@
 import { type SignedIn, signedInSchema, type Verify } from '@pannier/domain';
 import * as z from 'zod';
 
-import { api, UNTRACKED } from '../api/api';
-import { authApi } from '../api/authApi';
+import { api } from '../api/api';
 import { callServer } from '../api/transport';
 import type { Session } from '../context';
 import { diskKeys } from '../disk';
 import { failure, ignoreFailure } from '../failure';
 import { restoreOrders } from '../orders/upkeep';
+import { sweepPhotos } from '../photos';
 import { keptLoaded } from '../slices/keptSlice';
 import { noticeSchema, noticesLoaded } from '../slices/noticesSlice';
 import { entrySchema, queueLoaded } from '../slices/queueSlice';
 import { type SessionEnd, sessionEnded, sessionOpened } from '../slices/sessionSlice';
 import type { AppThunk } from '../store';
 
-/** Forgets the rider on this phone, all but their queue and its notices. */
+/** Forgets the rider on this phone, all but the queue and notices that they may come back to. */
 export function endSession(reason: SessionEnd | null): AppThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {
     const { session, disk, services } = context;
@@ -26,7 +26,10 @@ export function endSession(reason: SessionEnd | null): AppThunk<Promise<void>> {
       disk.remove(diskKeys.session),
       disk.removeFolder(diskKeys.kept(session.riderId)),
       services.keychain.clear(),
+      reason === 'deleted' && disk.removeFolder(diskKeys.queue(session.riderId)),
+      reason === 'deleted' && disk.remove(diskKeys.notices(session.riderId)),
     ]);
+    await dispatch(sweepPhotos()).catch(ignoreFailure);
   };
 }
 
@@ -45,12 +48,12 @@ function beginSession(riderId: string, knownToken: string | null): AppThunk<Prom
       lanes: new Map(),
       async token() {
         token ??= await services.keychain.read();
-        if (!token) await session.end('expired');
+        if (!token) await session.expire();
         if (!token || context.session !== session) throw failure('signed_out');
         return token;
       },
-      async end(reason) {
-        if (context.session === session) await dispatch(endSession(reason));
+      async expire() {
+        if (context.session === session && !session.leaving) await dispatch(endSession('expired'));
       },
     };
     context.session = session;
@@ -93,15 +96,5 @@ export function verifyCode(body: Verify): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const request = { url: '/auth/verify', method: 'POST', body, reply: signedInSchema } as const;
     await dispatch(openSession(await dispatch(callServer(request))));
-  };
-}
-
-/** Works without a connection too: the server then sets the silent rider offline by itself. */
-export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    await dispatch(authApi.endpoints.logout.initiate(undefined, UNTRACKED));
-    await dispatch(endSession(null));
-    // The socket may have heard of the revoked token first, and taken it for an expired one.
-    dispatch(sessionEnded(null));
   };
 }

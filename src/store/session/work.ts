@@ -1,6 +1,6 @@
 import type { PhoneServices, Stop } from '@/src/services';
 
-import { keepFresh, refresh } from '../api/refresh';
+import { keepFresh, refresh, refreshOrders } from '../api/refresh';
 import type { Session } from '../context';
 import { ignoreFailure } from '../failure';
 import { resumeProof } from '../orders/proof';
@@ -14,10 +14,12 @@ import { registerForPushes } from './push';
 
 const selectOnScreen = (state: RootState): boolean => state.phone.onScreen;
 
-export function catchUp(): AppThunk {
+/** Sends what waits and fetches what changed. It never rejects. */
+export function catchUp(): AppThunk<Promise<unknown>> {
   return (dispatch) => {
-    void dispatch(sendQueue());
-    dispatch(refresh(['rider', 'orders']));
+    const work = [dispatch(sendQueue()), dispatch(refreshOrders())];
+    dispatch(refresh(['rider']));
+    return Promise.all(work);
   };
 }
 

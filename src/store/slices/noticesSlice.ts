@@ -11,6 +11,8 @@ export const noticeSchema = z.object({
   reason: z.string(),
   /** The labels of the queued work that was refused, by entry id. */
   refused: z.record(z.string(), z.string()),
+  /** That work is handed to support. */
+  forSupport: z.boolean().optional(),
 });
 export type Notice = z.infer<typeof noticeSchema>;
 

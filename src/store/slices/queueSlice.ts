@@ -12,6 +12,8 @@ export const entrySchema = z.object({
   lane: z.string(),
   /** What the rider sees in the list. Pings have none, and are not counted. */
   label: z.string().nullable(),
+  /** What it is about, such as the order's store. */
+  subject: z.string().optional(),
   /** On the server's clock. */
   queuedAtMs: z.number(),
   payload: z.unknown(),

@@ -79,7 +79,7 @@ function connect({ dispatch }: AppStore, services: PhoneServices, session: Sessi
   socket.onclose = ({ code }) => {
     clearTimeout(silence);
     dispatch(connectionChanged({ live: false }));
-    if (code === CLOSE_NOT_ALLOWED) void session.end('expired');
+    if (code === CLOSE_NOT_ALLOWED) void session.expire();
   };
 
   return {

@@ -2,11 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { ServicesProvider } from '@/src/providers/ServicesProvider';
-import type { MapComponent } from '@/src/services';
 
+import { MapStandIn } from '../../stand-ins/MapStandIn';
 import { type Rig, setUp, signIn } from './headless';
-
-const BlankMap: MapComponent = () => null;
 
 /** Lets time pass for the phone and the server, and everything that is due happen. */
 export function pass(ms = 0) {
@@ -24,8 +22,8 @@ async function mount({ phone }: Rig, initialUrl: string) {
 }
 
 /** Starts the whole app at a route. Pass a rig from `setUp` to prepare the server or phone first. */
-export async function openApp({ rig = setUp(), at = '/', signedIn = true, Map = BlankMap } = {}) {
-  await rig.phone.launch({ Map });
+export async function openApp({ rig = setUp(), at = '/', signedIn = true } = {}) {
+  await rig.phone.launch({ Map: MapStandIn });
   if (signedIn) await signIn(rig);
   return { ...rig, pathname: await mount(rig, at) };
 }

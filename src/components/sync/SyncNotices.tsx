@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/src/components/ui';
+import {
+  type Notice,
+  noticeDismissed,
+  type QueueEntry,
+  selectWaitingEntries,
+  useAppDispatch,
+  useAppSelector,
+} from '@/src/store';
+
+function messageOf({ reason, refused, forSupport }: Notice, waiting: QueueEntry[]): string {
+  const labels = Object.values(refused);
+  if (labels.length === 0) return reason;
+  const told = `${reason} Not recorded: ${labels.join(', ')}.`;
+  if (!forSupport) return told;
+  return waiting.some(({ id }) => id in refused)
+    ? `${told} Your work stays on this phone until support has it.`
+    : `${told} Support has a copy of your work.`;
+}
+
+/** What the server refused or took away, and why. Each stays until the rider dismisses it. */
+export function SyncNotices(): ReactElement {
+  const dispatch = useAppDispatch();
+  const notices = useAppSelector((state) => state.notices);
+  const waiting = useAppSelector(selectWaitingEntries);
+  return (
+    <>
+      {notices.map((notice) => (
+        <Banner
+          key={notice.lane}
+          tone="warning"
+          title={notice.title}
+          message={messageOf(notice, waiting)}
+          onDismiss={() => dispatch(noticeDismissed(notice.lane))}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './SyncLine';
+export * from './SyncNotices';
