@@ -14,7 +14,7 @@ function onPlatform(platform) {
     preset,
     roots: ['<rootDir>/test/app'],
     resolver: 'react-native-worklets/jest/resolver',
-    setupFilesAfterEnv: ['<rootDir>/test/app/harness/setup.ts'],
+    fakeTimers: { enableGlobally: true },
     transformIgnorePatterns: [
       packages.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
       ...others,

@@ -12,7 +12,7 @@ class SocketMessage extends Event {
 }
 
 // partysocket copies each message into a `MessageEvent`, and React Native has no such global.
-globalThis.MessageEvent ??= SocketMessage as typeof MessageEvent;
+Object.assign(globalThis, { MessageEvent: SocketMessage });
 
 export function serverLink(url: string): ServerLink {
   // XMLHttpRequest streams an upload from its file, which Expo's fetch does not.
