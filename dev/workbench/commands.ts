@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+
+import { idSchema, pointSchema, vehicleSchema } from '@pannier/domain';
+import * as z from 'zod';
+
+import { startSession } from '../../server/src/auth/sessions';
+import { dispatchOrder } from '../demo/orders';
+import { addFreshRider } from '../demo/riders';
+import type { Bench } from './bench';
+import { takeSnapshot } from './snapshot';
+
+export type Command<Input, Output> = (bench: Bench, input: Input) => Promise<Output>;
+
+function command<Shape extends z.ZodRawShape, Output>(
+  shape: Shape,
+  run: Command<z.infer<z.ZodObject<Shape>>, Output>,
+): typeof run {
+  const schema = z.object(shape);
+  return (bench, input) => run(bench, schema.parse(input));
+}
+
+/** All that the workbench's page can ask for. The page takes its types from here. */
+export const commands = {
+  snapshot: command({ token: z.string().nullable() }, (bench, { token }) =>
+    takeSnapshot(bench, token),
+  ),
+
+  addRider: command({ vehicle: vehicleSchema, withPast: z.boolean() }, ({ db, places }, wish) =>
+    addFreshRider(db, places, wish),
+  ),
+
+  startSession: command({ accountId: idSchema }, async ({ db }, { accountId }) => ({
+    accountId,
+    token: await db.transaction((tx) => startSession(tx, accountId)),
+  })),
+
+  unlockSignIn: command({}, async ({ db }) => {
+    await db.run('UPDATE accounts SET wrong_codes = 0, locked_until = NULL');
+    await db.run('DELETE FROM password_attempts');
+  }),
+
+  pauseDispatcher: command({ paused: z.boolean() }, async ({ dispatcher }, { paused }) => {
+    dispatcher.paused = paused;
+  }),
+
+  addOrder: command(
+    {
+      riderId: idSchema.nullable(),
+      near: pointSchema,
+      dueInMinutes: z.int().min(-60).max(1440),
+      urgent: z.boolean(),
+      chilled: z.boolean(),
+      pay: z.int32().min(0),
+    },
+    ({ db, places }, order) => dispatchOrder(db, places, { ...order, series: 'HAND' }),
+  ),
+
+  cancelOrder: command({ id: idSchema }, ({ db }, { id }) =>
+    db.run("UPDATE orders SET state = 'cancelled' WHERE id = $1", [id]),
+  ),
+
+  credit: command(
+    { riderId: idSchema, type: z.enum(['tip', 'bonus']), amount: z.int32().positive() },
+    ({ db }, { riderId, type, amount }) =>
+      db.run(
+        `INSERT INTO transactions (platform_ref, rider_id, type, amount, order_id)
+         VALUES ($1, $2, $3, $4, (
+           SELECT id FROM orders WHERE rider_id = $2 AND state = 'delivered' AND $3 = 'tip'
+            ORDER BY ended_at DESC LIMIT 1
+         ))`,
+        [randomUUID(), riderId, type, amount],
+      ),
+  ),
+
+  setPayoutMode: command(
+    { mode: z.enum(['pay', 'fail', 'hang']) },
+    async ({ payouts }, { mode }) => {
+      payouts.mode = mode;
+    },
+  ),
+};
+
+export type Commands = typeof commands;
