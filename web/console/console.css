@@ -12,6 +12,21 @@
   }
 }
 
+/* The browser's own arrow touches the rounded edge, so two half squares draw one. */
+select {
+  padding-right: 28px;
+  background-image:
+    linear-gradient(45deg, transparent 50%, currentColor 50%),
+    linear-gradient(-45deg, transparent 50%, currentColor 50%);
+  background-position:
+    right 17px center,
+    right 12px center;
+  background-repeat: no-repeat;
+  background-size: 5px 5px;
+  text-overflow: ellipsis;
+  appearance: none;
+}
+
 .quiet {
   color: var(--color-muted);
 }

@@ -83,7 +83,7 @@ export const caseFileSchema = z.object({
   position: sightingSchema.nullable(),
   /** The position that came with an emergency alert. */
   alertPosition: sightingSchema.nullable(),
-  /** The ticket's order first, then any other that the rider is carrying. */
+  /** The ticket's order first, then any that the rider carries or that an agent acted on here. */
   orders: z.array(caseOrderSchema),
   trail: z.array(auditEntrySchema),
   otherTickets: z.array(inboxTicketSchema),

@@ -31,6 +31,14 @@
   padding-left: 36px;
 }
 
+.count {
+  border-radius: var(--radius-badge);
+  padding: 1px 6px;
+  background: var(--color-accent-soft);
+  color: var(--color-accent);
+  font: var(--font-caption);
+}
+
 .list {
   position: relative;
   display: flex;

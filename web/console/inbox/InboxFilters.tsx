@@ -16,9 +16,13 @@ import styles from './Inbox.module.css';
 const TYPING_PAUSE_MS = 200;
 const { category: categorySchema, takenBy: takenBySchema } = inboxQuerySchema.shape;
 
-function counted(label: string, count = 0): string {
-  if (count === 0) return label;
-  return `${label} ${count < MAX_QUEUE_COUNT ? count : `${MAX_QUEUE_COUNT - 1}+`}`;
+function counted(label: string, count = 0): ReactElement {
+  const shown = count < MAX_QUEUE_COUNT ? count : `${MAX_QUEUE_COUNT - 1}+`;
+  return (
+    <>
+      {label} {count > 0 && <span className={styles.count}>{shown}</span>}
+    </>
+  );
 }
 
 interface InboxFiltersProps {

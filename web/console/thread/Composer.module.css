@@ -20,11 +20,10 @@
 .composer select {
   flex: 1;
   width: 0;
-  max-width: 9.5rem;
+  max-width: 8.5rem;
   border-color: transparent;
-  background: var(--color-page);
+  background-color: var(--color-page);
   color: var(--color-muted);
-  text-overflow: ellipsis;
 }
 
 .send {

@@ -17,7 +17,9 @@ interface Settlement {
 async function askToSettle(tx: Sql, { clientId, news, ...about }: Settlement): Promise<void> {
   const occasion = `settle:${about.orderId}:${about.riderId}`;
   const ticket = await openTicket(tx, { category: 'payment', ...about, occasion });
-  const text = `${news}\nAn agent will settle the pay for this order.`;
+  const text = ticket.lastMessageId
+    ? news
+    : `${news}\nAn agent will settle the pay for this order.`;
   await addMessage(tx, ticket, { author: 'system', clientId, text });
 }
 

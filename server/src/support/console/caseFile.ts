@@ -21,7 +21,7 @@ export function readPositions(
   );
 }
 
-function readOrders(sql: Sql, { riderId, orderId, state }: InboxTicket): Promise<CaseOrder[]> {
+function readOrders(sql: Sql, { id, riderId, orderId, state }: InboxTicket): Promise<CaseOrder[]> {
   return sql.rows(
     `SELECT id, platform_ref, state, rider_id, store_name, store_address, store_lat, store_lng,
             drop_address, drop_lat, drop_lng, customer_first_name, customer_phone,
@@ -41,9 +41,13 @@ function readOrders(sql: Sql, { riderId, orderId, state }: InboxTicket): Promise
             (SELECT coalesce(sum(amount), 0) FROM transactions
               WHERE order_id = orders.id AND rider_id = $1 AND status = 'completed') AS paid
        FROM orders
-      WHERE id = $2 OR ($3 AND rider_id = $1 AND ended_at IS NULL AND is_active(state))
+      WHERE id IN (
+        SELECT $2::uuid
+        UNION SELECT order_id FROM agent_actions WHERE ticket_id = $4
+        UNION SELECT id FROM orders WHERE $3 AND rider_id = $1 AND ended_at IS NULL AND is_active(state)
+      )
       ORDER BY id IS DISTINCT FROM $2, due_at`,
-    [riderId, orderId, state !== 'closed'],
+    [riderId, orderId, state !== 'closed', id],
   );
 }
 

@@ -80,11 +80,11 @@ export interface HeldTicket {
   id: string;
   riderId: string;
   state: TicketState;
-  agentId: string | null;
+  lastMessageId: number;
   waitEndsAt: string | null;
 }
 
-export const HELD_TICKET_COLUMNS = 'id, rider_id, state, agent_id, wait_ends_at';
+export const HELD_TICKET_COLUMNS = 'id, rider_id, state, last_message_id, wait_ends_at';
 
 /** Locks the ticket until the transaction ends. Lock any order and rider first. */
 export async function holdTicket(tx: Sql, ticketId: string): Promise<HeldTicket> {
