@@ -4,8 +4,8 @@ import { mapCamera } from './mapLook';
 
 export const NO_INSETS: MapInsets = { top: 0, right: 0, bottom: 0, left: 0 };
 
-// However much is covered, this share of each side is left for what must be seen.
-const LEAST_CLEAR_SHARE = 0.15;
+// On a small map the margins shrink, so that this share of the clear part is left.
+const LEAST_SHARE_FITTED = 0.4;
 
 export interface MapSize {
   width: number;
@@ -13,11 +13,17 @@ export interface MapSize {
 }
 
 /** The padding around points that are fitted into view. */
-export function fitPadding(insets: MapInsets, { width, height }: MapSize): MapInsets {
-  const wanted = (edge: keyof MapInsets): number => insets[edge] + mapCamera.margin[edge];
-  const granted = (edge: keyof MapInsets, opposite: keyof MapInsets, size: number): number =>
-    wanted(edge) *
-    Math.min(1, (size * (1 - LEAST_CLEAR_SHARE)) / (wanted(edge) + wanted(opposite)));
+export function fitPadding(
+  insets: MapInsets,
+  { width, height }: MapSize,
+  margin: MapInsets = mapCamera.margin,
+): MapInsets {
+  const granted = (edge: keyof MapInsets, opposite: keyof MapInsets, size: number): number => {
+    const covered = insets[edge] + insets[opposite];
+    if (covered >= size) return 0;
+    const spare = (size - covered) * (1 - LEAST_SHARE_FITTED);
+    return insets[edge] + margin[edge] * Math.min(1, spare / (margin[edge] + margin[opposite]));
+  };
   return {
     top: granted('top', 'bottom', height),
     right: granted('right', 'left', width),

@@ -27,8 +27,8 @@ export interface MapMarker {
 }
 
 export type MapCamera =
-  /** North up, with all of `points` in view. */
-  | { mode: 'fit'; points: Point[] }
+  /** North up, with all of `points` in view and `margin` around them. */
+  | { mode: 'fit'; points: Point[]; margin?: MapInsets }
   /** Close and tilted, with `heading` up. */
   | { mode: 'follow'; center: Point; heading: number }
   /** Wherever the person left it. */

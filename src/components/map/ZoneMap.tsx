@@ -9,8 +9,7 @@ import { AppMap } from './AppMap';
 
 /** At this scale a smaller move shifts no pixel, so it redraws nothing. */
 const VISIBLE_MOVE_M = 40;
-/** The card is too low for the whole circle, so it shows the middle part at a useful scale. */
-const SHARE_OF_ZONE_FITTED = 0.4;
+const MARGIN = { top: 8, right: 16, bottom: 8, left: 16 };
 /** A rider farther out than this many radii would shrink the zone to a dot. */
 const FARTHEST_RIDER_FITTED = 3;
 
@@ -26,7 +25,7 @@ export function ZoneMap(): ReactElement {
   const radiusM = zone.radiusKm * 1000;
   const fromCentreM = position ? distanceM(position, zone.center) : 0;
   const outsideM = fromCentreM - radiusM;
-  const points = zoneOutline({ ...zone, radiusKm: zone.radiusKm * SHARE_OF_ZONE_FITTED }, 4);
+  const points = zoneOutline(zone, 4);
   if (position && fromCentreM < radiusM * FARTHEST_RIDER_FITTED) points.push(position);
   const markers: MapMarker[] = position
     ? [{ id: 'rider', kind: 'rider', label: 'You', position }]
@@ -36,7 +35,7 @@ export function ZoneMap(): ReactElement {
     <View className={frame}>
       <AppMap
         label={`Map of your zone, ${zone.name}`}
-        camera={{ mode: 'fit', points }}
+        camera={{ mode: 'fit', points, margin: MARGIN }}
         zone={zone}
         markers={markers}
         interactive={false}

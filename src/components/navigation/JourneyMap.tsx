@@ -7,8 +7,9 @@ import type { Journey } from '@/src/services/journey';
 
 import { calloutSpot, cornersOf, journeyLines, riderPose, timeDifference } from './journeyScene';
 import { useJourneyState } from './useJourney';
+import type { MapViewpoint } from './useViewpoint';
 
-export type MapViewpoint = 'follow' | 'overview' | 'free';
+const CLEAR_OF_BUTTONS = { top: 108, right: 44, bottom: 100, left: 44 };
 
 interface JourneyMapProps {
   journey: Journey;
@@ -54,6 +55,7 @@ export function JourneyMap({
       return { mode: 'follow', center: rider.position, heading: rider.heading ?? 0 };
     return {
       mode: 'fit',
+      margin: CLEAR_OF_BUTTONS,
       points: [stop.point, ...(followed ? ways.flatMap(cornersOf) : [rider.position])],
     };
   }

@@ -3,18 +3,17 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { EmergencyButton } from '@/src/components/emergency';
 import { describeStop } from '@/src/components/plan';
 
-import { JourneyMap, type MapViewpoint } from './JourneyMap';
+import { JourneyMap } from './JourneyMap';
 import { JourneyNotice } from './JourneyNotice';
 import { MapControls } from './MapControls';
 import { ThenTurn } from './ThenTurn';
 import { TripPanel } from './TripPanel';
 import { TurnCard } from './TurnCard';
-import { useJourney, useJourneyState } from './useJourney';
-
-/** The whole trip shows until the rider has gone this far along it. */
-const SET_OFF_M = 20;
+import { useJourney } from './useJourney';
+import { useViewpoint } from './useViewpoint';
 
 interface LegProps {
   order: Order;
@@ -28,17 +27,10 @@ export function Leg({ order, stop }: LegProps): ReactElement {
   const safe = useSafeAreaInsets();
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
-
-  const [chosenViewpoint, setViewpoint] = useState<MapViewpoint>();
-  const underWay = useJourneyState(
-    journey,
-    ({ followed }) => (followed?.footing.alongM ?? 0) > SET_OFF_M,
-  );
-  if ((underWay || stop.reached) && !chosenViewpoint) setViewpoint('follow');
-  const viewpoint = chosenViewpoint ?? 'overview';
+  const [viewpoint, setViewpoint] = useViewpoint(journey, stop);
 
   return (
-    <View className="flex-1 bg-page">
+    <View role="main" className="flex-1 bg-page">
       <JourneyMap
         journey={journey}
         stop={stop}
@@ -58,6 +50,7 @@ export function Leg({ order, stop }: LegProps): ReactElement {
       </View>
       <View pointerEvents="box-none" className="flex-1 justify-between px-2 pb-7 pt-2">
         <View pointerEvents="box-none" className="flex-row-reverse items-start justify-between">
+          <EmergencyButton floating />
           {!stop.reached && <ThenTurn journey={journey} />}
         </View>
         <MapControls viewpoint={viewpoint} onViewpoint={setViewpoint} />

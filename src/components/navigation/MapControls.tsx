@@ -6,7 +6,7 @@ import { useServices } from '@/src/providers/ServicesProvider';
 import { useKept } from '@/src/store';
 import { keptMute } from '@/src/store/journeys';
 
-import type { MapViewpoint } from './JourneyMap';
+import type { MapViewpoint } from './useViewpoint';
 
 interface MapControlsProps {
   viewpoint: MapViewpoint;

@@ -3,8 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useGoBack } from '@/src/components/layout';
-import { NextAction } from '@/src/components/orders';
-import { BagLabel } from '@/src/components/orders/BagLabel';
+import { BagLabel, NextAction } from '@/src/components/orders';
 import type { StopWords } from '@/src/components/plan';
 import { Divider, Icon, IconButton, Text } from '@/src/components/ui';
 import type { Journey } from '@/src/services/journey';

@@ -45,7 +45,7 @@ export function moveCamera(
   const center = { lat: target.center.latitude, lng: target.center.longitude };
   const points = [...camera.points, ...zoneOutline({ center, radiusKm: LEAST_FIT_RADIUS_KM }, 4)];
   // Both platforms add this to the map's own padding, and Android wants whole numbers.
-  const padding = fitPadding(insets, size);
+  const padding = fitPadding(insets, size, camera.margin);
   const beyond = (edge: keyof MapInsets): number =>
     Math.max(0, Math.floor(padding[edge] - insets[edge]));
   const edgePadding = {

@@ -38,7 +38,7 @@ export function moveCamera(
     );
     const near = MercatorCoordinate.fromLngLat(bounds.getNorthWest());
     const far = MercatorCoordinate.fromLngLat(bounds.getSouthEast());
-    const padding = fitPadding(insets, { width, height });
+    const padding = fitPadding(insets, { width, height }, camera.margin);
     const worldPixels = Math.min(
       (width - padding.left - padding.right) / (far.x - near.x),
       (height - padding.top - padding.bottom) / (far.y - near.y),
