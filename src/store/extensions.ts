@@ -1,2 +1,3 @@
 // These register socket listeners and queued calls, which must work with no screen mounted.
 import './orders/events';
+import './support';

@@ -4,14 +4,14 @@ import { UNTRACKED } from '../api/api';
 import { ordersApi } from '../api/ordersApi';
 import { refreshOrders } from '../api/refresh';
 import { stampTap } from '../clock';
-import { failure, toFailure } from '../failure';
+import { failure, ignoreFailure, toFailure } from '../failure';
 import { defineKept } from '../kept';
 import { capturePhoto, keepShot } from '../photos';
 import { orderLane, sendLane } from '../queue';
 import { ordersReceived } from '../slices/ordersSlice';
 import { screenRequested } from '../slices/phoneSlice';
 import type { AppThunk } from '../store';
-import { queuedSteps } from './queuedSteps';
+import { type QueuedStep, queuedSteps } from './queuedSteps';
 import { selectOrder } from './selectors';
 import { queueStep } from './steps';
 
@@ -53,12 +53,25 @@ export function deliverWithPhoto(orderId: string, note?: string): AppThunk<Promi
   };
 }
 
+/** Removes the file of a photo that was never confirmed. */
+export function discardProofPhoto(orderId: string): AppThunk {
+  return (_dispatch, getState, { services }) => {
+    const name = keptProofPhoto.select(getState(), orderId);
+    const isQueued = getState().queue.entries.some(
+      ({ payload }) => (payload as Partial<QueuedStep> | undefined)?.photo === name,
+    );
+    if (name && !isQueued) services.photos.remove(name).catch(ignoreFailure);
+  };
+}
+
 export function takeProofPhoto(orderId: string): AppThunk<Promise<void>> {
   return async (dispatch) => {
     await dispatch(keptCameraOrderId.save(orderId));
     try {
       const photo = await dispatch(capturePhoto());
-      if (photo) await dispatch(keptProofPhoto.save(photo, orderId));
+      if (!photo) return;
+      dispatch(discardProofPhoto(orderId));
+      await dispatch(keptProofPhoto.save(photo, orderId));
     } finally {
       await dispatch(keptCameraOrderId.forget());
     }

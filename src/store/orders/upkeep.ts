@@ -13,6 +13,7 @@ import { noticeRaised } from '../slices/noticesSlice';
 import { offerGone, ordersListed, ordersRanked } from '../slices/ordersSlice';
 import type { AppStore, AppThunk } from '../store';
 import { every, runWhile, stopAll, watch } from '../watch';
+import { discardProofPhoto } from './proof';
 import { selectHeldOrders, selectOffers } from './selectors';
 
 const keptOrders = defineKept('orders', z.array(orderSchema));
@@ -72,6 +73,7 @@ export function keepOrders(store: AppStore): Stop {
         void dispatch(keptOrders.save(held));
         const lost = (before || []).filter(({ id }) => !held.some((order) => order.id === id));
         if (lost.length === 0) return;
+        for (const { id } of lost) dispatch(discardProofPhoto(id));
         dispatch(forgetEndedOrders());
         for (const order of lost) void dispatch(explainLoss(order));
         if (!store.getState().connection.live) dispatch(refresh(['rider', 'earnings', 'history']));

@@ -41,6 +41,7 @@ export function createMemoryServer(rider: Partial<Rider> = {}) {
     privacyUrl: null,
     ledgerRetentionYears: 7,
   }));
+  server.route('GET /tickets', () => ({ tickets: [] }));
   server.route('GET /me', () => server.rider);
   server.route('PUT /me/device', () => DONE);
   server.route('PUT /me/status', ({ body }) => {
