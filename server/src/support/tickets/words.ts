@@ -22,6 +22,8 @@ export function wordsOf(...texts: (string | null)[]): string[] {
 /** A tsquery for tickets with a word starting with each one typed, or with the number typed. */
 export function wordQuery(typed: string): string {
   const everyWord = plainWords(typed).map((word) => `'${word}':*`);
-  const isNumber = !/\p{L}/u.test(typed);
-  return [everyWord.join(' & '), ...(isNumber ? phoneEndings(typed) : [])].join(' | ');
+  const endings = /\p{L}/u.test(typed) ? [] : phoneEndings(typed);
+  if (endings.length === 0) return everyWord.join(' & ');
+  // Unbroken digits may also be the start of an order's reference.
+  return [...endings, ...(everyWord.length === 1 ? everyWord : [])].join(' | ');
 }
