@@ -1,4 +1,4 @@
-import { formatDuration, type Order } from '@pannier/domain';
+import { formatDuration, type OfferImpact, type Order } from '@pannier/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,32 +7,42 @@ import { classes } from '@/src/utils/classes';
 
 import { useServerPlan } from './useStopPlan';
 
+/** Always two lines, so that nothing moves under a finger when the answer comes. */
+function describeImpact(impact: OfferImpact | undefined, loading: boolean): [string, string] {
+  if (!impact)
+    return ['A second order', loading ? 'Checking how it fits…' : 'Its extra time is not known'];
+  return [
+    impact.addedMinutes > 0 ? `Adds ${formatDuration(impact.addedMinutes * 60)}` : 'Adds no time',
+    impact.makesLate ? 'Makes your current order late' : 'Fits with your current order',
+  ];
+}
+
 export interface AddedMinutesProps {
   order: Order;
 }
 
 /** What an offer would cost a rider who already has an order. Nothing for any other order. */
 export function AddedMinutes({ order }: AddedMinutesProps): ReactElement | null {
-  const impact = useServerPlan()?.offers.find(({ orderId }) => orderId === order.id);
-  if (!impact || order.state !== 'offered') return null;
-  const { addedMinutes, makesLate } = impact;
+  const asked = useServerPlan();
+  if (!asked || order.state !== 'offered') return null;
+  const impact = asked.plan?.offers.find(({ orderId }) => orderId === order.id);
+  const [title, detail] = describeImpact(impact, asked.loading);
+  const late = impact?.makesLate;
   return (
     <View
       className={classes(
         'flex-row items-center gap-2 rounded-badge px-3 py-2',
-        makesLate ? 'bg-warning-soft' : 'bg-fill',
+        late ? 'bg-warning-soft' : 'bg-fill',
       )}
     >
       <Icon
-        name={makesLate ? 'warning' : 'git-merge-outline'}
+        name={late ? 'warning' : 'git-merge-outline'}
         size={18}
-        color={makesLate ? 'warning' : 'accent'}
+        color={late ? 'warning' : 'accent'}
       />
       <View className="flex-1">
-        <Text variant="label">Adds {formatDuration(addedMinutes * 60)}</Text>
-        <Text variant="detail">
-          {makesLate ? 'Makes your current order late' : 'Fits in with your current order'}
-        </Text>
+        <Text variant="label">{title}</Text>
+        <Text variant="detail">{detail}</Text>
       </View>
     </View>
   );

@@ -30,18 +30,18 @@ export interface OrderStop extends PlannedStop {
   order: Order;
 }
 
-/** The server's plan, asked for only while there is more than one order to weigh. */
-export function useServerPlan(): StopPlan | undefined {
+/** The server's plan, or null unless a busy rider has another order or offer to weigh. */
+export function useServerPlan(): { plan?: StopPlan; loading: boolean } | null {
   const { orders } = useOrders();
   const needed = orders.length > 1 && orders.some(({ state }) => isActive(state));
   const versions = orders
     .map(({ id, version }) => `${id} ${version}`)
     .sort()
     .join();
-  const { data } = useGetStopPlanQuery(needed ? versions : skipToken, {
+  const { data, isFetching } = useGetStopPlanQuery(needed ? versions : skipToken, {
     pollingInterval: MINUTE_MS,
   });
-  return needed ? data : undefined;
+  return needed ? { plan: data, loading: isFetching } : null;
 }
 
 function estimatePlan(
@@ -75,7 +75,7 @@ export function useStopPlan(): OrderStop[] {
   const store = useStore<RootState>();
   const now = useServerClock();
   const toMake = orders.flatMap(stopsOf);
-  const planned = (useServerPlan()?.stops ?? []).filter((stop) =>
+  const planned = (useServerPlan()?.plan?.stops ?? []).filter((stop) =>
     toMake.some(({ orderId, kind }) => orderId === stop.orderId && kind === stop.kind),
   );
   const stops =
