@@ -4,6 +4,7 @@ import { Screen } from '@/src/components/layout';
 import { ZoneMap } from '@/src/components/map';
 import { LocationBanner, NotificationsBanner } from '@/src/components/permissions';
 import { StopPlan } from '@/src/components/plan';
+import { SyncLine, SyncNotices } from '@/src/components/sync';
 import { useOrders, useRider } from '@/src/store';
 
 import { DutySwitch } from './DutySwitch';
@@ -22,6 +23,8 @@ export function HomeScreen(): ReactElement {
       onRefresh={refresh}
       footer={<DutySwitch onDuty={onDuty} onLocationNeeded={bringBannerIntoView} />}
     >
+      <SyncLine />
+      <SyncNotices />
       <LocationBanner />
       {rider?.setOfflineAt && <SetOfflineBanner at={rider.setOfflineAt} />}
       <NotificationsBanner />

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { Screen } from '@/src/components/layout';
+import { SyncLine } from '@/src/components/sync';
 import { Button } from '@/src/components/ui';
 import { useSettled } from '@/src/hooks/useSettled';
 
@@ -16,6 +17,7 @@ export function OrderClosed({ children }: PropsWithChildren): ReactElement {
       back={false}
       footer={<Button label="Back to orders" held={!settled} onPress={leave} />}
     >
+      <SyncLine />
       {children}
     </Screen>
   );

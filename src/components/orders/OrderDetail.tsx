@@ -2,8 +2,10 @@ import { formatMoney, isOnBoard, type Order } from '@pannier/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { CustomerWait, ItemChecklist, ReportIssueButton } from '@/src/components/issues';
 import { Screen } from '@/src/components/layout';
 import { AddedMinutes } from '@/src/components/plan';
+import { SyncLine, SyncNotices } from '@/src/components/sync';
 import { Text } from '@/src/components/ui';
 
 import { BagLabel } from './BagLabel';
@@ -30,8 +32,15 @@ export function OrderDetail({ order }: OrderDetailProps): ReactElement {
     <Screen
       title={offered ? 'New offer' : leg}
       topic={order.state}
-      footer={<OrderActions order={order} />}
+      footer={
+        <>
+          <SyncLine />
+          <OrderActions order={order} />
+        </>
+      }
     >
+      <SyncNotices />
+      <CustomerWait order={order} />
       {atStore && order.pickupCode ? (
         <BagLabel code={order.pickupCode} customerFirstName={order.customerFirstName} />
       ) : null}
@@ -47,8 +56,9 @@ export function OrderDetail({ order }: OrderDetailProps): ReactElement {
       {offered && <AddedMinutes order={order} />}
       {offered && <TripMap order={order} />}
       {!onBoard && <PickupCard order={order} />}
-      {atStore && <ItemsCard order={order} />}
+      {atStore && <ItemChecklist order={order} />}
       <DropOffCard order={order} />
+      {!offered && <ReportIssueButton order={order} />}
       {!atStore && <ItemsCard order={order} />}
       {onBoard && <PickupCard order={order} />}
       <ProgressCard order={order} />

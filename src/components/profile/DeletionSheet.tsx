@@ -3,8 +3,14 @@ import type { ReactElement } from 'react';
 
 import { Banner, Button, Explainer, FieldError, Sheet } from '@/src/components/ui';
 import { useSettled } from '@/src/hooks/useSettled';
-import { endSession, useActiveOrders, useAppDispatch, useWaitingCount } from '@/src/store';
-import { useGetOperatorQuery, useRequestDeletionMutation } from '@/src/store/api/profileApi';
+import {
+  deleteMyData,
+  ignoreFailure,
+  useAction,
+  useActiveOrders,
+  useWaitingCount,
+} from '@/src/store';
+import { useGetOperatorQuery } from '@/src/store/api/profileApi';
 
 function useObstacle(): string | undefined {
   const active = useActiveOrders().length;
@@ -20,16 +26,10 @@ interface DeletionSheetProps {
 }
 
 export function DeletionSheet({ onClose }: DeletionSheetProps): ReactElement {
-  const dispatch = useAppDispatch();
   const years = useGetOperatorQuery().data?.ledgerRetentionYears;
-  const [requestDeletion, { isLoading, error }] = useRequestDeletionMutation();
+  const deletion = useAction(deleteMyData);
   const obstacle = useObstacle();
   const settled = useSettled('delete');
-
-  const confirm = async (): Promise<void> => {
-    const { data } = await requestDeletion();
-    if (data) await dispatch(endSession('deleted'));
-  };
 
   return (
     <Sheet
@@ -38,22 +38,22 @@ export function DeletionSheet({ onClose }: DeletionSheetProps): ReactElement {
       onClose={onClose}
       footer={
         <>
-          <FieldError message={error?.message} />
+          <FieldError message={deletion.error?.message} />
           {obstacle ? (
             <Banner tone="warning" message={obstacle} />
           ) : (
             <Button
               label="Delete for good"
               variant="danger"
-              busy={isLoading}
+              busy={deletion.pending}
               held={!settled}
-              onPress={confirm}
+              onPress={() => deletion.run().catch(ignoreFailure)}
             />
           )}
           <Button
             label="Keep my account"
             variant="secondary"
-            disabled={isLoading}
+            disabled={deletion.pending}
             onPress={onClose}
           />
         </>

@@ -3,6 +3,8 @@ import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { CallCustomerButton } from '@/src/components/calls';
+import { CustomerWait, ReportIssueButton } from '@/src/components/issues';
 import { Screen } from '@/src/components/layout';
 import { StopCard } from '@/src/components/orders';
 import {
@@ -55,6 +57,7 @@ export function ProofScreen({ order }: ProofScreenProps): ReactElement {
 
   return (
     <Screen title="Proof of delivery" footer={footer}>
+      <CustomerWait order={order} />
       <StopCard
         icon="home"
         caption={order.pickupCode ? `Hand bag ${order.pickupCode} to` : 'Hand the order to'}
@@ -107,6 +110,10 @@ export function ProofScreen({ order }: ProofScreenProps): ReactElement {
         value={proof.note}
         onChangeText={proof.typeNote}
       />
+      <View className="gap-2">
+        <CallCustomerButton order={order} />
+        <ReportIssueButton order={order} />
+      </View>
     </Screen>
   );
 }

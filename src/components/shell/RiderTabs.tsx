@@ -2,15 +2,20 @@ import { type BottomTabNavigationOptions, Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useUnreadTickets } from '@/src/components/support';
 import { Icon, usePalette } from '@/src/components/ui';
 import { sizes, typeScale } from '@/src/design-system';
 import { useRequestedScreen } from '@/src/hooks/useRequestedScreen';
 
 type TabIcon = 'home' | 'time' | 'wallet' | 'chatbubbles' | 'person';
 
-function tab(title: string, icon: TabIcon): BottomTabNavigationOptions {
+function tab(title: string, icon: TabIcon, unread = 0): BottomTabNavigationOptions {
   return {
     title,
+    ...(unread > 0 && {
+      tabBarBadge: unread,
+      tabBarAccessibilityLabel: `${title}, ${unread} unread`,
+    }),
     tabBarIcon: ({ focused }) => (
       <Icon
         name={focused ? icon : `${icon}-outline`}
@@ -24,6 +29,7 @@ function tab(title: string, icon: TabIcon): BottomTabNavigationOptions {
 export function RiderTabs(): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const unreadTickets = useUnreadTickets();
   useRequestedScreen();
   const { size, lineHeight, weight } = typeScale.caption;
   return (
@@ -31,6 +37,7 @@ export function RiderTabs(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: palette.muted,
+        tabBarBadgeStyle: { color: palette.onAccent, fontWeight: weight },
         tabBarLabelPosition: 'below-icon',
         // Five labels share 320 points. On iOS a long press shows one enlarged.
         tabBarAllowFontScaling: false,
@@ -41,7 +48,7 @@ export function RiderTabs(): ReactElement {
       <Tabs.Screen name="index" options={tab('Home', 'home')} />
       <Tabs.Screen name="history" options={tab('History', 'time')} />
       <Tabs.Screen name="earnings" options={tab('Earnings', 'wallet')} />
-      <Tabs.Screen name="support" options={tab('Support', 'chatbubbles')} />
+      <Tabs.Screen name="support" options={tab('Support', 'chatbubbles', unreadTickets)} />
       <Tabs.Screen name="profile" options={tab('Profile', 'person')} />
     </Tabs>
   );

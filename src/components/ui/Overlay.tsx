@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useNavigation } from 'expo-router';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,6 +22,11 @@ interface OverlayProps {
  */
 export function Overlay({ label, onClose, className, children }: OverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+
+  // Left open, it would cover the screen that a tapped notification brings up.
+  useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
+
   return (
     <Modal
       transparent

@@ -1,6 +1,4 @@
 import {
-  type DeletionRequest,
-  deletionRequestSchema,
   type Operator,
   operatorSchema,
   type ProfileChange,
@@ -10,17 +8,13 @@ import {
 
 import { api } from './api';
 
-export const { useGetOperatorQuery, useChangeProfileMutation, useRequestDeletionMutation } =
-  api.injectEndpoints({
-    endpoints: (build) => ({
-      getOperator: build.query<Operator, void>({
-        query: () => ({ url: '/operator', reply: operatorSchema }),
-      }),
-      changeProfile: build.mutation<Rider, ProfileChange>({
-        query: (body) => ({ url: '/me', method: 'PATCH', body, reply: riderSchema }),
-      }),
-      requestDeletion: build.mutation<DeletionRequest, void>({
-        query: () => ({ url: '/deletion', method: 'POST', reply: deletionRequestSchema }),
-      }),
+export const { useGetOperatorQuery, useChangeProfileMutation } = api.injectEndpoints({
+  endpoints: (build) => ({
+    getOperator: build.query<Operator, void>({
+      query: () => ({ url: '/operator', reply: operatorSchema }),
     }),
-  });
+    changeProfile: build.mutation<Rider, ProfileChange>({
+      query: (body) => ({ url: '/me', method: 'PATCH', body, reply: riderSchema }),
+    }),
+  }),
+});
