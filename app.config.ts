@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -35,6 +36,7 @@ const config: ExpoConfig = {
     googleServicesFile: process.env.PANNIER_GOOGLE_SERVICES_FILE,
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
@@ -90,4 +92,8 @@ const config: ExpoConfig = {
   extra: { serverUrl: process.env.PANNIER_SERVER_URL },
 };
 
-export default config;
+// expo-task-manager also asks for background fetch, which Pannier does not use.
+export default withInfoPlist(config, (mod) => {
+  mod.modResults.UIBackgroundModes = ['location'];
+  return mod;
+});

@@ -28,7 +28,9 @@ function isFailure(error: unknown): error is Failure {
 }
 
 export function toFailure(error: unknown): Failure {
-  return isFailure(error) ? error : failure('unexpected');
+  if (isFailure(error)) return error;
+  // RTK Query aborts whatever is under way when the session ends.
+  return failure((error as Error | undefined)?.name === 'AbortError' ? 'signed_out' : 'unexpected');
 }
 
 export function describeError(error: unknown): string {
