@@ -6,7 +6,7 @@ import GeoJSONVT, { type LegacyTile } from 'geojson-vt';
 
 import { readFeatures } from './features';
 import { MAX_ZOOM } from './legend';
-import { type TileAddress, tileFile } from './shelf';
+import { type TileAddress, tileFile } from './tileFile';
 
 // Reading takes about this share of the time, and cutting the rest.
 const READING_SHARE = 0.5;

@@ -1,11 +1,14 @@
 import { fork } from 'node:child_process';
 
+import type { Logger } from '../logging';
+import { MapKeeper, type MapShelf, type Recipe } from '../mapFile';
 import { processEntry } from '../paths';
+import { TILE_FORMAT } from './legend';
 
 export type CutterReport = { percent: number } | { failure: string };
 
 /** Cuts tiles in a process of their own, whose time and memory the server does not feel. */
-export function cutInChild(
+function cutInChild(
   mapFile: string,
   folder: string,
   signal: AbortSignal,
@@ -29,4 +32,17 @@ export function cutInChild(
         );
     });
   });
+}
+
+export function keepTiles(shelf: MapShelf, log: Logger): MapKeeper {
+  const showProgress = (percent: number): void => log.info({ percent }, 'cutting map tiles');
+  const recipe: Recipe = {
+    format: TILE_FORMAT,
+    build(folder, signal) {
+      showProgress(0);
+      return cutInChild(shelf.mapFile, folder, signal, showProgress);
+    },
+  };
+  const adopt = (version: string): void => log.info({ version }, 'map tiles are ready');
+  return new MapKeeper(shelf, { recipe: () => recipe, adopt }, log);
 }

@@ -1,7 +1,8 @@
 import type { Feature, Geometry, Position } from 'geojson';
 
+import { brokenMap } from '../mapFile';
 import { areaEntry, labelEntry, type LegendEntry, lineEntry } from './legend';
-import { brokenMap, type OsmNode, type OsmRelation, type OsmWay, readOsm, type Tags } from './osm';
+import { type OsmNode, type OsmRelation, type OsmWay, readOsm, type Tags } from './osm';
 import { joinWays, polygonsOf } from './rings';
 
 export type Features = Map<LegendEntry, Feature[]>;

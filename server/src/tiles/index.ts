@@ -5,9 +5,10 @@ import { baseMapSchema } from '@pannier/domain';
 import * as z from 'zod';
 
 import { type App, notFound } from '../http';
-import { TileKeeper } from './keeper';
+import { MapShelf } from '../mapFile';
+import { keepTiles } from './cutter';
 import { MAX_ZOOM, MIN_ZOOM } from './legend';
-import { tileFile, TileShelf } from './shelf';
+import { tileFile } from './tileFile';
 
 const config = { access: 'public' } as const;
 const FOR_GOOD = 'public, max-age=31536000, immutable';
@@ -26,8 +27,8 @@ const tileParamsSchema = z.object({
 
 export function registerTiles(app: App): void {
   const { MAP_FILE, DATA_DIR } = app.settings;
-  const shelf = new TileShelf(join(DATA_DIR, 'tiles'));
-  const keeper = MAP_FILE ? new TileKeeper(MAP_FILE, shelf, app.log) : undefined;
+  const shelf = MAP_FILE ? new MapShelf(MAP_FILE, join(DATA_DIR, 'tiles')) : undefined;
+  const keeper = shelf && keepTiles(shelf, app.log);
   app.addHook('onReady', async () => keeper?.start());
   app.addHook('onClose', async () => keeper?.stop());
 
@@ -41,7 +42,7 @@ export function registerTiles(app: App): void {
       tileset: keeper?.version
         ? { version: keeper.version, minZoom: MIN_ZOOM, maxZoom: MAX_ZOOM }
         : null,
-      cutting: keeper?.cutting ?? false,
+      cutting: keeper?.building ?? false,
     }),
   );
 
@@ -56,7 +57,7 @@ export function registerTiles(app: App): void {
     },
     async ({ params }, reply) => {
       const version = keeper?.version;
-      if (!version) throw notFound('tile');
+      if (!shelf || !version) throw notFound('tile');
       const tile = await readFile(tileFile(shelf.folderOf(version), params)).catch(
         (error: NodeJS.ErrnoException) => {
           if (error.code !== 'ENOENT') throw error;

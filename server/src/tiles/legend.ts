@@ -1,5 +1,7 @@
 import type { Tags } from './osm';
 
+/** Raise this with any change below, so that tiles are cut again and browsers fetch them. */
+export const TILE_FORMAT = '1';
 export const MIN_ZOOM = 8;
 export const MAX_ZOOM = 15;
 

@@ -3,6 +3,8 @@ import { finished } from 'node:stream/promises';
 
 import { OSMTransform } from 'osm-pbf-parser-node';
 
+import { brokenMap } from '../mapFile';
+
 export type Tags = Record<string, string | undefined>;
 
 export interface OsmNode {
@@ -28,10 +30,6 @@ export interface OsmRelation {
 }
 
 export type OsmElement = OsmNode | OsmWay | OsmRelation;
-
-export function brokenMap(mapFile: string, cause: string): Error {
-  return new Error(`MAP_FILE ${mapFile} is not a usable .osm.pbf extract: ${cause}`);
-}
 
 /** Visits each node, then each way, then each relation of an .osm.pbf file. */
 export async function readOsm(...[mapFile, ...listeners]: Parameters<typeof parse>): Promise<void> {
