@@ -24,7 +24,6 @@ export function GuardedStack(): ReactElement | null {
   return (
     <TopBarEndContext value={signedIn && <EmergencyButton />}>
       <View role="main" className="flex-1">
-        {' '}
         <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={ScreenCrash}>
           <Stack.Protected guard={!signedIn}>
             <Stack.Screen name="(auth)/sign-in" />
