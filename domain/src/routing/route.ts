@@ -109,3 +109,11 @@ export const routeChoiceSchema = z.object({
     .regex(/^[?-~]+$/, 'Send the polyline of one of the routes offered.'),
 });
 export type RouteChoice = z.infer<typeof routeChoiceSchema>;
+
+/** How a route that is already being ridden stands now. */
+export const routeTrafficSchema = travelTimeSchema.extend({
+  traffic: z.array(trafficStretchSchema),
+  /** A road on it has been closed, so it cannot be ridden to its end. */
+  closed: z.boolean(),
+});
+export type RouteTraffic = z.infer<typeof routeTrafficSchema>;

@@ -83,3 +83,8 @@ export function totalTimeS(visits: readonly Visit[]): number {
 export function compareSchedules(a: readonly Visit[], b: readonly Visit[]): number {
   return totalLateS(a) - totalLateS(b) || totalTimeS(a) - totalTimeS(b);
 }
+
+export function bestSchedule(sequences: Stop[][], rideS: RideTime, nowMs: number): Visit[] {
+  const schedules = sequences.map((stops) => scheduleStops(stops, rideS, nowMs));
+  return schedules.sort(compareSchedules)[0] ?? [];
+}

@@ -7,11 +7,11 @@ const CLOSE_BY_S = 180;
 const GATHER_MS = 1000;
 
 async function noticeIfDueSoon(
-  { db, routing }: App,
+  { db, directions }: App,
   orderId: string,
   riderId: string,
 ): Promise<void> {
-  const arrivals = await routing.arrivalsOf(riderId);
+  const arrivals = await directions.arrivalsOf(riderId);
   if (!arrivals.some((arrival) => arrival.orderId === orderId && arrival.etaS <= CLOSE_BY_S))
     return;
   await db.run(

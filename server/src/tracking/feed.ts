@@ -32,7 +32,7 @@ function relayPositions(app: App): void {
   });
 
   async function sendProgress(orderId: string, riderId: string): Promise<void> {
-    const arrivals = await app.routing.arrivalsOf(riderId);
+    const arrivals = await app.directions.arrivalsOf(riderId);
     const row = (await whereaboutsOf(orderId)).get(orderId);
     if (row)
       sockets.send('customer', orderId, { type: 'position', ...progressView(row, arrivals) });

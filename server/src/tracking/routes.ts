@@ -19,7 +19,7 @@ export function registerTrackingRoutes(app: App): void {
     },
     async (request) => {
       const { id, carrierId } = await followLink(db, request.params.token);
-      const arrivals = carrierId ? await app.routing.arrivalsOf(carrierId) : [];
+      const arrivals = carrierId ? await app.directions.arrivalsOf(carrierId) : [];
       return customerView(await readTrackingRow(db, id), arrivals);
     },
   );

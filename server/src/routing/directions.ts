@@ -1,0 +1,50 @@
+import { MAX_ACTIVE_ORDERS, type Point, type StopPlan, stopsOf } from '@pannier/domain';
+
+import type { App } from '../http';
+import { type Arrival, arrivalsOf, instantIn, visitsOf } from './journeys/arrivals';
+import { weighOffers } from './journeys/offers';
+import { JourneyTracker } from './journeys/tracker';
+import type { EngineSupervisor } from './supervisor';
+
+/** Routing, as the rest of the server sees it. */
+export interface Directions extends Pick<EngineSupervisor, 'status' | 'ready' | 'ask'> {
+  /** One per active order, from the rider's last position. By straight line when routing is not up. */
+  arrivalsOf: (riderId: string) => Promise<Arrival[]>;
+  stopPlanOf: (riderId: string, from?: Point) => Promise<StopPlan>;
+}
+
+export function createDirections({ db, log }: App, engine: EngineSupervisor): Directions {
+  const tracker = new JourneyTracker(db, engine, log);
+
+  async function stopPlanOf(riderId: string, given?: Point): Promise<StopPlan> {
+    const rider = await tracker.find(riderId);
+    const [soonestDue] = rider?.situation.orders.flatMap(stopsOf) ?? [];
+    if (!rider || !soonestDue) return { stops: [], offers: [] };
+    const { situation } = rider;
+    const from = given ?? situation.position ?? soonestDue.point;
+    const itinerary = await tracker.itineraryFrom(rider, from);
+    const hasRoom = situation.orders.length < MAX_ACTIVE_ORDERS;
+    const nowMs = Date.now();
+    return {
+      stops: visitsOf(itinerary, nowMs).map(({ stop, arrivalS, lateS }) => ({
+        orderId: stop.orderId,
+        kind: stop.kind,
+        etaAt: instantIn(arrivalS, nowMs),
+        lateS: Math.round(lateS),
+      })),
+      offers: hasRoom ? await weighOffers({ sql: db, engine }, situation, from, itinerary) : [],
+    };
+  }
+
+  return {
+    status: () => engine.status(),
+    ready: () => engine.ready(),
+    ask: (task, input) => engine.ask(task, input),
+    stopPlanOf,
+    async arrivalsOf(riderId) {
+      const rider = await tracker.find(riderId);
+      const position = rider?.situation.position;
+      return position ? arrivalsOf(await tracker.itineraryFrom(rider, position), Date.now()) : [];
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { distanceM, isActive, type RouteLine, stopsOf } from '@pannier/domain';
+
+import type { Sql } from '../../database';
+import { ApiError, notFound } from '../../http';
+import { holdOrder } from '../../orders';
+import { belongsTo } from '../../orders/queries';
+import { roadMarks } from '../../traffic/grid';
+import { FARTHEST_FROM_ROAD_M } from '../valhallaConfig';
+import { JOURNEY_FORMAT } from './plan';
+import { saveChoice } from './rows';
+
+export interface ChosenRoute {
+  riderId: string;
+  orderId: string;
+  polyline: string;
+  line: RouteLine;
+}
+
+export async function chooseRoute(tx: Sql, chosen: ChosenRoute): Promise<void> {
+  const { riderId, orderId, polyline, line } = chosen;
+  const order = await holdOrder(tx, orderId);
+  if (!belongsTo(riderId, order)) throw notFound('order');
+  if (!isActive(order.state)) throw new ApiError(409, 'order_ended', 'This order has ended.');
+
+  // The phone may be a step ahead of the server, so the line's end says which stop is meant.
+  const end = line.at(line.lengthM);
+  const [stop] = stopsOf(order).sort((a, b) => distanceM(a.point, end) - distanceM(b.point, end));
+  if (!stop || distanceM(stop.point, end) > FARTHEST_FROM_ROAD_M) {
+    throw new ApiError(422, 'wrong_route', "This route does not lead to the order's next stop.");
+  }
+
+  const active = await tx.rows<{ id: string }>(
+    `SELECT id FROM orders WHERE rider_id = $1 AND ended_at IS NULL AND state <> 'offered'`,
+    [riderId],
+  );
+  const choice = {
+    format: JOURNEY_FORMAT,
+    orderId,
+    kind: stop.kind,
+    polyline,
+    chosenAt: order.readAt,
+    orderIds: active.map(({ id }) => id),
+  };
+  await saveChoice(tx, riderId, choice, roadMarks(line));
+}

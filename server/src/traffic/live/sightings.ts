@@ -1,0 +1,69 @@
+import { distanceM, type Point } from '@pannier/domain';
+
+import { KMH } from '../../routing/engine/path';
+import { isBelievable, type MatchedTrail, type PlacedFix } from '../matching';
+
+/** Metres a second. Below this a vehicle is parked or at a light, which says nothing of the road. */
+const STANDING_SPEED = 0.6;
+/** A longer gap between pings can hide a stop. */
+const LONGEST_GAP_S = 35;
+/** Riders walk, park and search this close to a store or a door. */
+const ERRAND_RADIUS_M = 75;
+/** A trail that gets no farther than this may be a parked phone's jitter. */
+const LEAST_PROGRESS_M = 40;
+/** A move takes the median speed of itself and this many on either side, which hides braking. */
+const NEIGHBOURS = 2;
+
+export interface Sighting extends Point {
+  edgeId: number;
+  heading: number;
+  speedKmh: number;
+  seenAtS: number;
+}
+
+interface Move {
+  from: PlacedFix;
+  to: PlacedFix;
+  speed: number;
+}
+
+function movesOf(run: PlacedFix[], errands: Point[]): Move[] {
+  const isOnErrand = (fix: Point): boolean =>
+    errands.some((place) => distanceM(place, fix) < ERRAND_RADIUS_M);
+  const moves = run.flatMap((from, index) => {
+    const to = run[index + 1];
+    if (!to || to.atS - from.atS > LONGEST_GAP_S || !isBelievable(from, to)) return [];
+    const speed = (to.alongM - from.alongM) / (to.atS - from.atS);
+    return speed < STANDING_SPEED || isOnErrand(from) || isOnErrand(to) ? [] : { from, to, speed };
+  });
+  const [first, last] = [moves[0], moves.at(-1)];
+  if (!first || !last || moves.length <= NEIGHBOURS) return [];
+  if (distanceM(first.from, last.to) < LEAST_PROGRESS_M) return [];
+
+  return moves.map((move, index) => {
+    const around = moves.slice(Math.max(0, index - NEIGHBOURS), index + NEIGHBOURS + 1);
+    const speeds = around.map(({ speed }) => speed).sort((a, b) => a - b);
+    return { ...move, speed: speeds[speeds.length >> 1] ?? move.speed };
+  });
+}
+
+/** How fast a vehicle rolled on each road of its trail. `errands` are its stores and doors. */
+export function sightingsOf({ path, edges, runs }: MatchedTrail, errands: Point[]): Sighting[] {
+  const { line } = path;
+  const moves = runs.flatMap((run) => movesOf(run, errands));
+  return edges.flatMap((edge) => {
+    const startM = line.metresTo(edge.begin_shape_index);
+    const endM = line.metresTo(edge.end_shape_index);
+    let [metres, seconds, seenAtS] = [0, 0, 0];
+    for (const { from, to, speed } of moves) {
+      const sharedM = Math.min(endM, to.alongM) - Math.max(startM, from.alongM);
+      if (sharedM <= 0) continue;
+      metres += sharedM;
+      seconds += sharedM / speed;
+      seenAtS = to.atS;
+    }
+    if (metres < Math.max(1, (endM - startM) / 2)) return [];
+    const { lat, lng, bearing: heading } = line.at((startM + endM) / 2);
+    return { edgeId: edge.id, lat, lng, heading, speedKmh: metres / seconds / KMH, seenAtS };
+  });
+}

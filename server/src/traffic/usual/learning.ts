@@ -1,0 +1,103 @@
+import { distanceM, formatPoint, SECOND_MS, type Vehicle } from '@pannier/domain';
+
+import { fingerprint } from '../../hashing';
+import type { Engine } from '../../routing/engine/engine';
+import { findCandidates } from '../../routing/engine/search';
+import { totalS } from '../../routing/engine/timing';
+import { unlessUnroutable } from '../../routing/failures';
+import { type Fix, isJump, matchTrail, tidyFixes } from '../matching';
+import { addOutcomes, type Outcome } from './outcomes';
+import { passagesOf } from './passages';
+import { addTallies, type Passage } from './speeds';
+
+const FEWEST_FIXES = 4;
+const SHORTEST_TRIP_M = 200;
+/** A trip this many times longer than the straight line was not going from one end to the other. */
+const MOST_ROUNDABOUT = 3;
+/** Routing a trip costs three times as much as matching it, and a sample of outcomes is enough. */
+const JUDGED_ONE_IN = 3;
+
+export type Verdict =
+  'learned' | 'already learned' | 'too few fixes' | 'hardly moved' | 'fits no roads on the map';
+
+interface Lesson {
+  passages: Passage[];
+  outcome: Outcome | undefined;
+}
+
+/** A trip is known by its ends, so that it is the same trip under any id and in any file. */
+function fingerprintOf(fixes: Fix[], vehicle: Vehicle): string {
+  const ends = [...fixes.slice(0, 1), ...fixes.slice(-1)];
+  return fingerprint(vehicle, ...ends.map((fix) => `${Math.floor(fix.atS)} ${formatPoint(fix)}`));
+}
+
+/** What would have been promised for this trip, had it been asked before learning from it. */
+async function judge(engine: Engine, fixes: Fix[], vehicle: Vehicle): Promise<Outcome | undefined> {
+  const [from, to] = [fixes[0], fixes.at(-1)];
+  if (!from || !to || fixes.some((fix, nth) => isJump(fixes[nth - 1] ?? fix, fix)))
+    return undefined;
+  const riddenM = fixes.reduce((sum, fix, nth) => sum + distanceM(fixes[nth - 1] ?? fix, fix), 0);
+  if (riddenM > MOST_ROUNDABOUT * distanceM(from, to)) return undefined;
+  const trip = { from, to, vehicle, departAtMs: from.atS * SECOND_MS };
+  const found = await findCandidates(engine, trip, 'thorough').catch(unlessUnroutable);
+  const predictedS = found ? totalS(found[0]) : 0;
+  return predictedS > 0 ? { predictedS, takenS: to.atS - from.atS } : undefined;
+}
+
+async function study(
+  engine: Engine,
+  fixes: Fix[],
+  vehicle: Vehicle,
+  isJudged: boolean,
+): Promise<Lesson | Verdict> {
+  const [start] = fixes;
+  if (!start || fixes.length < FEWEST_FIXES) return 'too few fixes';
+  if (fixes.every((fix) => distanceM(start, fix) < SHORTEST_TRIP_M)) return 'hardly moved';
+  const matched = await matchTrail(engine, fixes, vehicle);
+  const moment = engine.clocks.momentAt(start, start.atS * SECOND_MS);
+  const passages = matched ? passagesOf(matched, moment) : [];
+  if (passages.length === 0) return 'fits no roads on the map';
+  return { passages, outcome: isJudged ? await judge(engine, fixes, vehicle) : undefined };
+}
+
+/** Learns usual speeds from trips, in one transaction, and says what became of each. */
+export async function learnFromTrips(
+  engine: Engine,
+  trips: Fix[][],
+  vehicle: Vehicle,
+): Promise<Verdict[]> {
+  const named = trips
+    .map(tidyFixes)
+    .map((fixes) => ({ fixes, name: fingerprintOf(fixes, vehicle) }));
+  const stored = await engine.db.rows<{ fingerprint: string }>(
+    'SELECT fingerprint FROM learned_trips WHERE fingerprint = ANY ($1)',
+    [named.map(({ name }) => name)],
+  );
+  const known = new Set(stored.map((row) => row.fingerprint));
+
+  const lessons = new Map<string, Lesson>();
+  const verdicts: Verdict[] = [];
+  for (const { fixes, name } of named) {
+    const isJudged = Buffer.from(name, 'base64url').readUInt32BE() % JUDGED_ONE_IN === 0;
+    const isNew = !known.has(name) && !lessons.has(name);
+    const result = isNew ? await study(engine, fixes, vehicle, isJudged) : 'already learned';
+    if (typeof result !== 'string') lessons.set(name, result);
+    verdicts.push(typeof result === 'string' ? result : 'learned');
+  }
+  if (lessons.size === 0) return verdicts;
+
+  await engine.db.transaction(async (tx) => {
+    // Another run may have learned some of them in the meantime.
+    const claimed = await tx.rows<{ fingerprint: string }>(
+      `INSERT INTO learned_trips SELECT unnest($1::text[]) ORDER BY 1
+       ON CONFLICT DO NOTHING RETURNING fingerprint`,
+      [[...lessons.keys()]],
+    );
+    const kept = claimed.flatMap((row) => lessons.get(row.fingerprint) ?? []);
+    const passages = kept.flatMap((lesson) => lesson.passages);
+    const outcomes = kept.flatMap((lesson) => lesson.outcome ?? []);
+    await addTallies(tx, vehicle, engine.usual.tally(passages, vehicle));
+    await addOutcomes(tx, vehicle, outcomes);
+  });
+  return verdicts;
+}
