@@ -30,7 +30,7 @@ export function Leg({ order, stop }: LegProps): ReactElement {
   const [viewpoint, setViewpoint] = useViewpoint(journey, stop);
 
   return (
-    <View role="main" className="flex-1 bg-page">
+    <View className="flex-1 bg-page">
       <JourneyMap
         journey={journey}
         stop={stop}
