@@ -20,7 +20,7 @@ function family<Token>(
 
 async function tokenStylesheet(): Promise<string> {
   const { module } = await runnerImport<typeof DesignSystem>(TOKENS_FILE);
-  const { colorVariables, corners, GUTTER, motion, sizes, typeScale } = module;
+  const { colorVariables, corners, GUTTER, motion, palettes, sizes, typeScale } = module;
   const px = (points: number): string => `${points}px`;
   // Text is sized in rem, so that it follows the browser's setting.
   const rem = (points: number): string => `${points / PIXELS_PER_REM}rem`;
@@ -29,6 +29,8 @@ async function tokenStylesheet(): Promise<string> {
   return `
     :root {
       --gutter: ${px(GUTTER)};
+      --color-gold: ${palettes.dark.warning};
+      --color-brand: ${palettes.light.accent};
       ${family('', colorVariables('light'), String)}
       ${family('--font-', typeScale, font)}
       ${family('--radius-', corners, px)}

@@ -16,6 +16,8 @@ const progressSchema = z.object({
   /** When this was read, so that a slow reply can be told from a newer event. */
   asOf: instantSchema,
   position: pointSchema.extend({ at: instantSchema }).nullable(),
+  /** Degrees clockwise from north, where the position shows and has one. */
+  heading: z.number().nullable(),
   /** Includes any earlier stop. */
   etaAt: instantSchema.nullable(),
   etaRange: z.object({ earliestAt: instantSchema, latestAt: instantSchema }).nullable(),

@@ -11,6 +11,14 @@ import {
 import type { Arrival } from '../routing';
 import type { TrackingRow, WhereaboutsRow } from './rows';
 
+const NO_PROGRESS = {
+  position: null,
+  heading: null,
+  etaAt: null,
+  etaRange: null,
+  stopsFirst: false,
+};
+
 function placesOf(row: WhereaboutsRow): NonNullable<Tracking['places']> {
   return {
     store: { lat: row.storeLat, lng: row.storeLng },
@@ -29,12 +37,12 @@ function shownPosition(row: WhereaboutsRow): Tracking['position'] {
 /** Read the row after the arrivals, which can take seconds, or its order may have ended since. */
 export function progressView(row: WhereaboutsRow, arrivals: Arrival[]): TrackingProgress {
   const arrival = isActive(row.state) && arrivals.find(({ orderId }) => orderId === row.id);
-  if (!arrival) {
-    return { asOf: row.readAt, position: null, etaAt: null, etaRange: null, stopsFirst: false };
-  }
+  if (!arrival) return { ...NO_PROGRESS, asOf: row.readAt };
+  const position = arrival.afterAnotherCustomer ? null : shownPosition(row);
   return {
     asOf: row.readAt,
-    position: arrival.afterAnotherCustomer ? null : shownPosition(row),
+    position,
+    heading: position && row.heading,
     etaAt: arrival.etaAt,
     etaRange: { earliestAt: arrival.earliestAt, latestAt: arrival.latestAt },
     stopsFirst: isOnBoard(row.state) ? !arrival.isNext : arrival.afterAnotherCustomer,

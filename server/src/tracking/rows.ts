@@ -9,6 +9,7 @@ export interface WhereaboutsRow extends Pick<
   'id' | 'state' | 'readAt' | 'storeLat' | 'storeLng' | 'dropLat' | 'dropLng'
 > {
   position: Tracking['position'];
+  heading: number | null;
   heardAt: string | null;
   pickedUpAt: string | null;
   otherDoors: Point[];
@@ -23,7 +24,7 @@ export const RIDER_FIRST_NAME = `substring(riders.display_name FROM '\\S+')`;
 const WHEREABOUTS_COLUMNS = `
   CASE WHEN seen.at IS NOT NULL THEN json_build_object('lat', seen.lat, 'lng', seen.lng, 'at', seen.at)
   END AS position,
-  seen.heard_at, pickup.corrected_at AS picked_up_at,
+  seen.heading, seen.heard_at, pickup.corrected_at AS picked_up_at,
   to_json(ARRAY(
     SELECT json_build_object('lat', other.drop_lat, 'lng', other.drop_lng) FROM orders other
      WHERE other.rider_id = orders.rider_id AND other.id <> orders.id

@@ -10,4 +10,7 @@
 .brand img {
   width: 32px;
   height: 32px;
+  border-radius: var(--radius-badge);
+  padding: 4px;
+  background: var(--color-brand);
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import mark from '../../../assets/images/mark.png';
+import mark from '../../../assets/pannier.svg';
 import styles from './Brand.module.css';
 
 export function Brand(): ReactElement {

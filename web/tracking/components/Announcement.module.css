@@ -19,7 +19,11 @@
 }
 
 .toast p {
+  display: -webkit-box;
   flex: 1;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
 }
 
 .toast button {

@@ -14,16 +14,20 @@ export interface OrderMapProps {
 
 export function OrderMap({ tracking, places: { store, door } }: OrderMapProps): ReactElement {
   const [following, setFollowing] = useState(true);
-  const { position } = tracking;
+  const { position, heading } = tracking;
 
   const markers: MapMarker[] = [
-    { id: 'store', kind: 'store', position: store, label: tracking.storeName },
     { id: 'door', kind: 'customer', position: door, label: 'Your door' },
+    position
+      ? {
+          id: 'rider',
+          kind: 'rider',
+          position,
+          heading,
+          label: `${riderName(tracking)}, your rider`,
+        }
+      : { id: 'store', kind: 'store', position: store, label: tracking.storeName },
   ];
-  if (position) {
-    const label = `${riderName(tracking)}, your rider`;
-    markers.push({ id: 'rider', kind: 'rider', position, label });
-  }
   const camera: MapCamera = following
     ? { mode: 'fit', points: [position ?? store, door] }
     : { mode: 'free' };

@@ -16,7 +16,7 @@ export function OrderSummary({ tracking }: OrderSummaryProps): ReactElement {
   return (
     <Card title="Your order">
       <FactRow icon={storefrontOutline} title={storeName} detail={`Order ${platformRef}`} />
-      <FactRow icon={homeOutline} title={maskedAddress} detail="House number hidden on this page" />
+      <FactRow icon={homeOutline} title={maskedAddress} detail="House number hidden" />
       {itemCount > 0 && (
         <details className={styles.items}>
           <summary>

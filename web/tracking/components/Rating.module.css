@@ -29,9 +29,12 @@
   scale: 0.88;
 }
 
-.picker [data-lit='true'],
-.given {
-  color: var(--color-warning);
+/* Gold is too pale on white by itself, so the outline carries the contrast. */
+.picker [data-lit='true'] svg,
+.given svg {
+  fill: var(--color-gold);
+  stroke: var(--color-warning);
+  stroke-width: 20px;
 }
 
 .picker input {

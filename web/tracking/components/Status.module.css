@@ -8,7 +8,7 @@
 }
 
 .figure {
-  color: var(--color-accent);
+  color: var(--tone);
   font: var(--font-display);
   font-variant-numeric: tabular-nums;
   letter-spacing: -0.02em;

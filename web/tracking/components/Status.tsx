@@ -52,7 +52,7 @@ export function Status({ tracking, connected }: StatusProps): ReactElement {
 
   return (
     <>
-      <section className={styles.status}>
+      <section className={styles.status} data-tone={tracking.waitEndsAt ? 'warning' : 'accent'}>
         <h1>{headline(tracking)}</h1>
         {figure && <p className={styles.figure}>{figure}</p>}
         <p className={styles.detail}>{detail}</p>
