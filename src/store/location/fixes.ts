@@ -24,36 +24,46 @@ export function selectPace(state: RootState): TrackingPace | null {
 }
 
 /** Android may date a fix by the satellites, which agree with the server and not with a wrong phone. */
-function onPhoneClock(fix: Fix, nowMs: number, offsetMs: number): Fix {
+function onPhoneClock(fix: Fix, nowMs: number, { connection }: RootState): Fix {
   const ageMs = nowMs - fix.takenAtMs;
-  const bySatellites = Math.abs(ageMs + offsetMs) < Math.abs(ageMs);
-  return { ...fix, takenAtMs: Math.min(fix.takenAtMs - (bySatellites ? offsetMs : 0), nowMs) };
+  const bySatellites = Math.abs(ageMs + connection.clockOffsetMs) < Math.abs(ageMs);
+  const takenAtMs = fix.takenAtMs - (bySatellites ? connection.clockOffsetMs : 0);
+  return { ...fix, takenAtMs: Math.min(takenAtMs, nowMs) };
+}
+
+/** A time in the future is from before the phone's clock was set back, and counts for nothing. */
+function msSince(earlierMs: number | undefined, fix: Fix, nowMs: number): number {
+  return earlierMs === undefined || earlierMs > nowMs ? Infinity : fix.takenAtMs - earlierMs;
+}
+
+/** Takes a fix as the rider's position, unless a newer one is known. It is sent nowhere. */
+export function showFix(reported: Fix): AppThunk {
+  return (dispatch, getState, { services }) => {
+    const nowMs = services.clock.nowMs();
+    const fix = onPhoneClock(reported, nowMs, getState());
+    if (msSince(selectLatestFix(getState())?.takenAtMs, fix, nowMs) >= 0)
+      dispatch(fixReceived(fix));
+  };
+}
+
+function pingIfDue(reported: Fix): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services, session }) => {
+    const nowMs = services.clock.nowMs();
+    const fix = onPhoneClock(reported, nowMs, getState());
+    const pace = selectPace(getState());
+    if (!session || !pace) return;
+    if (msSince(session.lastPingAtMs, fix, nowMs) < PING_INTERVAL_MS[pace] - EARLY_MS) return;
+    const { takenAtMs, ...position } = fix;
+    session.lastPingAtMs = takenAtMs;
+    await dispatch(queuePing({ ...position, ...bothClocks(getState(), takenAtMs) }));
+  };
 }
 
 /** Shows the newest fix, makes pings of those that are due, and sends whatever waits. */
 export function receiveFixes(reported: Fix[]): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services, session }) => {
-    const nowMs = services.clock.nowMs();
-    const pace = selectPace(getState());
-    // A time in the future is one from before the phone's clock was set back.
-    const hasPassed = (gapMs: number, sinceMs: number | undefined, { takenAtMs }: Fix): boolean =>
-      sinceMs === undefined || sinceMs > nowMs || takenAtMs - sinceMs >= gapMs;
-    const fixes = reported
-      .map((fix) => onPhoneClock(fix, nowMs, getState().connection.clockOffsetMs))
-      .sort((a, b) => a.takenAtMs - b.takenAtMs);
-
-    const newest = fixes.at(-1);
-    if (newest && hasPassed(0, selectLatestFix(getState())?.takenAtMs, newest)) {
-      dispatch(fixReceived(newest));
-    }
-    const saves = [];
-    for (const fix of fixes) {
-      if (!session || !pace) break;
-      if (!hasPassed(PING_INTERVAL_MS[pace] - EARLY_MS, session.lastPingAtMs, fix)) continue;
-      const { takenAtMs, ...position } = fix;
-      session.lastPingAtMs = takenAtMs;
-      saves.push(dispatch(queuePing({ ...position, ...bothClocks(getState(), takenAtMs) })));
-    }
-    await Promise.all([...saves, dispatch(sendDueLanes())]);
+  return async (dispatch) => {
+    const fixes = [...reported].sort((a, b) => a.takenAtMs - b.takenAtMs);
+    for (const newest of fixes.slice(-1)) dispatch(showFix(newest));
+    await Promise.all([...fixes.map((fix) => dispatch(pingIfDue(fix))), dispatch(sendDueLanes())]);
   };
 }

@@ -7,7 +7,7 @@ import { readPermissions, selectCanLocate } from '../permissions';
 import type { AppStore, RootState } from '../store';
 import { createTurns } from '../turns';
 import { every, runWhile, stopAll, watch } from '../watch';
-import { PING_INTERVAL_MS, receiveFixes, selectPace } from './fixes';
+import { PING_INTERVAL_MS, receiveFixes, selectPace, showFix } from './fixes';
 
 const CHECK_EVERY_MS = 10 * SECOND_MS;
 const GRACE_MS = 30 * SECOND_MS;
@@ -20,7 +20,7 @@ function selectTrackedPace(state: RootState): TrackingPace | null {
 export function keepTracking(store: AppStore, { location, clock }: PhoneServices): Stop {
   const { dispatch, getState } = store;
   const inTurn = createTurns();
-  const receive = (fix: Fix | null): void => void (fix && dispatch(receiveFixes([fix])));
+  const receive = (fix: Fix): void => void dispatch(receiveFixes([fix]));
   let stopWatching: Stop | undefined;
   let startedAtMs = 0;
 
@@ -31,7 +31,9 @@ export function keepTracking(store: AppStore, { location, clock }: PhoneServices
     stopWatching?.();
     stopWatching = undefined;
     // An alert needs a position even from a rider who is offline.
-    if (onScreen && selectCanLocate(getState())) location.lastKnown().then(receive, ignoreFailure);
+    if (onScreen && selectCanLocate(getState())) {
+      location.lastKnown().then((fix) => fix && dispatch(showFix(fix)), ignoreFailure);
+    }
     if (!pace) return location.stopBackground();
     // Android refuses this in the background. The earlier pace then runs until the next resume.
     await location.startBackground(pace).catch(ignoreFailure);
