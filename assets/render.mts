@@ -1,4 +1,4 @@
-// Draws every icon from pannier.svg: npx tsx assets/render.mts
+// Draws every picture from the SVG files beside it: npx tsx assets/render.mts
 import { fileURLToPath } from 'node:url';
 
 import sharp from 'sharp';
@@ -36,3 +36,7 @@ for (const [name, { size, share, ground, white }] of Object.entries(PICTURES)) {
     .png({ compressionLevel: 9 })
     .toFile(pathOf(`images/${name}.png`));
 }
+
+await sharp(pathOf('street.svg'), { density: 216 })
+  .png({ palette: true })
+  .toFile(pathOf('images/street.png'));

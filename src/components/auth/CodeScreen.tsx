@@ -1,12 +1,12 @@
-import { type Challenge, CODE_LENGTH, CODE_LIFE_S, formatDuration } from '@pannier/domain';
+import { type Challenge, CODE_LENGTH } from '@pannier/domain';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Screen, useGoBack } from '@/src/components/layout';
-import { Button, CodeBoxes, Text } from '@/src/components/ui';
+import { Button, CodeBoxes, Notice, Text } from '@/src/components/ui';
 import { useAction, verifyCode } from '@/src/store';
 
-import { RefusalBanner } from './RefusalBanner';
+import { LockCountdown } from './LockCountdown';
 import { ResendButton } from './ResendButton';
 import { useRefusal } from './useRefusal';
 
@@ -36,7 +36,14 @@ export function CodeScreen({ challengeId, channel, sentTo }: Challenge): ReactEl
   if (refusal?.code === 'locked' || refusal?.code === 'challenge_ended') {
     return (
       <Screen title={TITLE} footer={<Button label="Back to sign-in" onPress={goBack} />}>
-        <RefusalBanner refusal={refusal} />
+        <Notice
+          icon="lock-closed"
+          tone="danger"
+          title={refusal.code === 'locked' ? 'Your account is locked' : 'Start again'}
+          message={refusal.message}
+        >
+          {refusal.untilMs !== undefined && <LockCountdown untilMs={refusal.untilMs} />}
+        </Notice>
       </Screen>
     );
   }
@@ -56,8 +63,7 @@ export function CodeScreen({ challengeId, channel, sentTo }: Challenge): ReactEl
       <View className="gap-1 pt-2">
         <Text variant="title">{PROMPTS[channel]}</Text>
         <Text color="muted">
-          We sent a six-digit code to <Text variant="strong">{sentTo}</Text>. It works for{' '}
-          {formatDuration(CODE_LIFE_S)}.
+          We sent a six-digit code to <Text variant="strong">{sentTo}</Text>
         </Text>
       </View>
       <CodeBoxes

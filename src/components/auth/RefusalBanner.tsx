@@ -1,17 +1,22 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/src/components/ui';
+import { Banner, useAnnouncement } from '@/src/components/ui';
 
-import { LockBanner } from './LockBanner';
+import { LockCountdown } from './LockCountdown';
 import type { Refusal } from './useRefusal';
 
 interface RefusalBannerProps {
   refusal: Refusal | undefined;
 }
 
+/** The countdown stands outside the alert, or a screen reader would repeat it every second. */
 export function RefusalBanner({ refusal }: RefusalBannerProps): ReactElement | null {
+  useAnnouncement(refusal?.message);
   if (!refusal) return null;
-  const { code, message, untilMs } = refusal;
-  if (code === 'locked' && untilMs) return <LockBanner message={message} untilMs={untilMs} />;
-  return <Banner tone="danger" message={message} />;
+  return (
+    <>
+      <Banner tone="danger" message={refusal.message} />
+      {refusal.untilMs !== undefined && <LockCountdown untilMs={refusal.untilMs} />}
+    </>
+  );
 }

@@ -1,7 +1,7 @@
 import { RESEND_AFTER_S, SECOND_MS } from '@pannier/domain';
 import { type ReactElement, useState } from 'react';
 
-import { Button, useToast } from '@/src/components/ui';
+import { Button, Text, useToast } from '@/src/components/ui';
 import { useSecondsUntil } from '@/src/hooks/useSecondsUntil';
 import { useResendCodeMutation, useServerClock } from '@/src/store';
 import { formatCountdown } from '@/src/utils/time';
@@ -25,11 +25,18 @@ export function ResendButton({ challengeId, onSent, onRefused }: ResendButtonPro
     onSent();
   };
 
+  if (waitS > 0) {
+    return (
+      <Text color="muted" tabular className="py-3 text-center">
+        Resend code in {formatCountdown(waitS)}
+      </Text>
+    );
+  }
+
   return (
     <Button
       variant="secondary"
-      label={waitS > 0 ? `Resend code in ${formatCountdown(waitS)}` : 'Resend code'}
-      disabled={waitS > 0}
+      label="Resend code"
       busy={isLoading}
       onPress={() => resend({ challengeId }).unwrap().then(restartWait, onRefused)}
     />

@@ -3,16 +3,15 @@ import { loginSchema } from '@pannier/domain';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { Screen } from '@/src/components/layout';
-import { Button, FormField, Text } from '@/src/components/ui';
+import { Button, FormField } from '@/src/components/ui';
 import { useLoginMutation } from '@/src/store';
 
-import { BrandMark } from './BrandMark';
 import { RefusalBanner } from './RefusalBanner';
 import { SessionEndBanner } from './SessionEndBanner';
 import { IDENTIFIER_FIELD, useFirstFactor } from './useFirstFactor';
+import { Welcome } from './Welcome';
 
 export function SignInScreen(): ReactElement {
   const router = useRouter();
@@ -26,15 +25,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Screen footer={<Button label="Continue" busy={formState.isSubmitting} onPress={submit} />}>
-      <View className="gap-8 pb-2 pt-6">
-        <BrandMark />
-        <View className="gap-1">
-          <Text role="heading" variant="display">
-            Sign in
-          </Text>
-          <Text color="muted">Your orders, routes and pay are waiting.</Text>
-        </View>
-      </View>
+      <Welcome />
       {refusal ? <RefusalBanner refusal={refusal} /> : <SessionEndBanner />}
       <FormField
         control={control}

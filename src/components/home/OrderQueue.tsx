@@ -16,7 +16,7 @@ const WHILE_OFFLINE: NoticeProps = {
   icon: 'moon-outline',
   tone: 'neutral',
   title: 'Go online to receive orders',
-  message: 'Your location is not shared while you are offline.',
+  message: 'Until then, your location stays private.',
 };
 
 interface OrderQueueProps {

@@ -44,7 +44,7 @@ export function Screen({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottomInset}
-        className="flex-1"
+        style={{ flex: 1 }}
       >
         <View
           className="flex-1"

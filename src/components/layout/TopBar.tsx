@@ -31,6 +31,8 @@ export function TopBar({ title, subtitle, back }: TopBarProps): ReactElement {
           role="heading"
           variant={subtitle ? 'subheading' : 'heading'}
           numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
           maxFontSizeMultiplier={1.3}
         >
           {title}

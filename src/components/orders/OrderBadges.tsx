@@ -6,6 +6,7 @@ import { Badge } from '@/src/components/ui';
 
 interface OrderBadgesProps {
   order: Order;
+  /** Shows the state in place of the number of items. */
   withState?: boolean;
 }
 
@@ -17,7 +18,7 @@ export function OrderBadges({ order, withState }: OrderBadgesProps): ReactElemen
       {withState && <Badge tone="accent" label={STATE_LABELS[state]} />}
       {urgent && <Badge tone="danger" icon="flash" label="Urgent" solid />}
       {items.some((item) => item.perishable) && <Badge icon="snow" label="Chilled" />}
-      <Badge label={countOf(itemCount, 'item')} />
+      {!withState && <Badge label={countOf(itemCount, 'item')} />}
     </View>
   );
 }

@@ -26,7 +26,7 @@ const REASONS: ExplainerProps[] = [
   {
     icon: 'notifications',
     title: 'Notifications',
-    text: 'An offer lasts one minute. A notification makes sure that you hear it, and replies from support too.',
+    text: 'So you hear each offer in the minute that it lasts, and replies from support.',
   },
 ];
 
@@ -66,7 +66,7 @@ export function PermissionsScreen(): ReactElement {
     >
       <View className="gap-1 pt-2">
         <Text variant="title">Before your first ride</Text>
-        <Text color="muted">Your phone will ask you for three things. Here is why.</Text>
+        <Text color="muted">Your phone will ask you for three things.</Text>
       </View>
       <View className="gap-6 pt-2">
         {REASONS.map((reason) => (

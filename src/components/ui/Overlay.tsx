@@ -37,7 +37,7 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
     >
       <ThemeScope>
         <View className="flex-1 bg-scrim">
-          <KeyboardAvoidingView behavior="padding" className="flex-1">
+          <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
             <View
               onAccessibilityEscape={onClose}
               className={classes('flex-1', className)}
