@@ -38,13 +38,13 @@ const INSERTS = [
                   ('delivered', 0)) AS step (state, minutes_before),
           LATERAL (SELECT "deliveredAt" - minutes_before * interval '1 minute' AS at) taken
     ORDER BY at`,
+  `INSERT INTO ratings (order_id, rider_id, stars, feedback, at)
+   SELECT id, $1, stars, feedback, "deliveredAt" FROM ${SEEDED} WHERE stars IS NOT NULL`,
   `INSERT INTO transactions (rider_id, type, amount, order_id, at)
    SELECT $1, type, amount, id, "deliveredAt"
      FROM ${SEEDED},
           LATERAL (VALUES ('delivery', "basePay"), ('bonus', bonus), ('tip', tip)) credit (type, amount)
     WHERE amount IS NOT NULL`,
-  `INSERT INTO ratings (order_id, rider_id, stars, feedback, at)
-   SELECT id, $1, stars, feedback, "deliveredAt" FROM ${SEEDED} WHERE stars IS NOT NULL`,
 ];
 
 /** Writes finished deliveries with their pay and ratings, and gives the orders' ids. */

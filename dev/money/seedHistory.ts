@@ -85,7 +85,9 @@ export async function seedHistory(
     if (!failed) owed = 0;
   }
   const shiftStartMs = Math.max(Date.parse(midnight), Date.now() - 3.5 * HOUR_MS);
-  deliveries.push(...rideShift(shiftStartMs, Date.now() - 10 * MINUTE_MS, storeNames));
+  const [first, ...later] = rideShift(shiftStartMs, Date.now() - 10 * MINUTE_MS, storeNames);
+  // Today's total always has all three of its parts to show.
+  if (first) deliveries.push({ ...first, tip: 300, bonus: 150 }, ...later);
 
   await addPastDeliveries(db, riderId, deliveries);
   await db.run(

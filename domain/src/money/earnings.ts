@@ -30,7 +30,6 @@ export const pageQuerySchema = z.object({ before: idSchema.optional() });
 
 export const earningsSchema = payoutAllowanceSchema.extend({
   asOf: instantSchema,
-  timezone: z.string(),
   /** The day of `asOf` in the rider's zone. */
   today: z.iso.date(),
   todayTotal: z.number(),

@@ -34,7 +34,6 @@ export const historySummarySchema = z.object({
   onTimePercent: z.number().nullable(),
   /** Null with no rating. */
   averageRating: z.number().nullable(),
-  ratedCount: z.number(),
   /** The `payout` of all these deliveries. */
   earned: z.number(),
 });
@@ -47,7 +46,6 @@ export const historySchema = daySpanSchema.extend({
   period: periodSchema,
   currency: z.string(),
   asOf: instantSchema,
-  timezone: z.string(),
   today: z.iso.date(),
   /** The day of the rider's first delivery, before which there is nothing to step back to. */
   firstDay: z.iso.date().nullable(),

@@ -49,7 +49,6 @@ function summarise(tallies: DayTally[], { from, to }: DaySpan): HistorySummary {
     count: sum('count'),
     onTimePercent: onTimePercent(sum('onTime'), sum('count')),
     averageRating: sum('rated') === 0 ? null : sum('stars') / sum('rated'),
-    ratedCount: sum('rated'),
     earned: sum('earned'),
   };
 }

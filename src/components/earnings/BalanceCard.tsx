@@ -11,20 +11,20 @@ interface BalanceCardProps {
 export function BalanceCard({ allowance }: BalanceCardProps): ReactElement {
   const { availableBalance, currency, payoutsLeftToday } = allowance;
   return (
-    <View accessible className="gap-0.5 rounded-card bg-accent p-4">
-      <View className="flex-row items-center justify-between gap-3">
-        <Text variant="label" color="onAccent" className="shrink">
+    <View accessible className="flex-row items-center gap-3 rounded-card bg-accent-soft p-4">
+      <View className="flex-1">
+        <Text variant="label" color="accent">
           Available balance
         </Text>
-        <Icon name="wallet-outline" color="onAccent" />
+        <Text variant="title" tabular maxFontSizeMultiplier={1.5} testID="available-balance">
+          {formatMoney(availableBalance, currency)}
+        </Text>
+        <Text variant="detail" color="muted">
+          {payoutRefusal(availableBalance, allowance)?.message ??
+            `${countOf(payoutsLeftToday, 'payout')} left today`}
+        </Text>
       </View>
-      <Text variant="title" color="onAccent" tabular testID="available-balance">
-        {formatMoney(availableBalance, currency)}
-      </Text>
-      <Text variant="detail" color="onAccent">
-        {payoutRefusal(availableBalance, allowance)?.message ??
-          `${countOf(payoutsLeftToday, 'payout')} left today`}
-      </Text>
+      <Icon name="wallet-outline" size={28} color="accent" />
     </View>
   );
 }

@@ -31,7 +31,7 @@ export function EarningsScreen(): ReactElement {
       subtitle={paging.updating ? 'Updating…' : undefined}
       scroll={false}
       footer={
-        earnings && (
+        earnings?.transactions[0] && (
           <Button
             label="Instant payout"
             icon="flash"

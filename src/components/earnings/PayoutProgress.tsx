@@ -21,7 +21,7 @@ function wordsFor(payout: Payout, slow: boolean): [title: string, message: strin
     `Sending ${received}`,
     slow
       ? 'This is taking longer than usual. Your money is safe: we keep asking, and support steps in after an hour.'
-      : 'This usually takes a few seconds. You need not wait here.',
+      : 'This usually takes a few seconds. You can close this.',
   ];
 }
 

@@ -24,7 +24,7 @@ import { useConnection } from '@/src/store';
 import { Receipt } from './Receipt';
 import { usePayoutRequest } from './usePayoutRequest';
 
-const UNCONFIRMED = 'Trying again cannot pay it twice.';
+const UNCONFIRMED = 'It will not be paid twice.';
 
 interface PayoutSheetProps {
   visible: boolean;
@@ -45,10 +45,7 @@ export function PayoutSheet({
     resolver: zodResolver(payoutFormSchema(allowance)),
     defaultValues: { amount: '' },
   });
-  const { send, sending, failure, unconfirmed, dismiss } = usePayoutRequest((payout) => {
-    reset();
-    onRequested(payout);
-  });
+  const { send, sending, failure, unconfirmed } = usePayoutRequest(visible, onRequested);
 
   const text = useWatch({ control, name: 'amount' });
   const { amount = 0, readings } = readTypedAmount(text, currency);
@@ -61,22 +58,23 @@ export function PayoutSheet({
   }, [text, needsWord, locked, trigger, clearErrors]);
 
   const money = (minorUnits: number): string => formatMoney(minorUnits, currency);
-  const quote = (minorUnits: number): string => (amount >= MIN_PAYOUT ? money(minorUnits) : '–');
+  const [fee, received] =
+    amount >= MIN_PAYOUT ? [payoutFee(amount), amount - payoutFee(amount)].map(money) : [];
   const fill = (minorUnits: number): void => setValue('amount', plainAmount(minorUnits, currency));
-  const submit = unconfirmed ? () => send(unconfirmed) : handleSubmit((form) => send(form.amount));
+  const pay = async (minorUnits: number): Promise<void> => {
+    if (await send(minorUnits)) reset();
+  };
+  // A retry skips the form's checks, since the first try may already have emptied the balance.
+  const submit = unconfirmed ? () => pay(unconfirmed) : handleSubmit((form) => pay(form.amount));
 
   return (
     <Sheet
       visible={visible}
       title="Instant payout"
-      onClose={() => {
-        if (sending) return;
-        dismiss();
-        onClose();
-      }}
+      onClose={onClose}
       footer={
         <Button
-          label={unconfirmed ? 'Try again' : 'Confirm payout'}
+          label={unconfirmed ? 'Try again' : `Pay out ${received ?? ''}`.trim()}
           busy={sending}
           onPress={() => submit()}
         />
@@ -117,10 +115,7 @@ export function PayoutSheet({
           ))}
         </View>
       )}
-      <Receipt
-        lines={[['Fee', quote(payoutFee(amount))]]}
-        total={['You receive', quote(amount - payoutFee(amount))]}
-      />
+      <Receipt lines={[['Fee', fee ?? '–']]} total={['You receive', received ?? '–']} />
       <Text variant="detail" color="muted">
         The fee is {PAYOUT_FEE_PERCENT}%, and at least {money(MIN_PAYOUT_FEE)}. You have{' '}
         {countOf(payoutsLeftToday, 'payout')} left today.

@@ -6,6 +6,9 @@ import { Card, Text } from '@/src/components/ui';
 import { classes } from '@/src/utils/classes';
 import { nameOfDay } from '@/src/utils/dates';
 
+/** In characters. More would break across two lines on a small phone. */
+const LONGEST_DISPLAY_AMOUNT = 10;
+
 const PARTS: { part: keyof Pay; label: string; ground: string }[] = [
   { part: 'base', label: 'Base', ground: 'bg-accent' },
   { part: 'tips', label: 'Tips', ground: 'bg-success' },
@@ -20,6 +23,7 @@ interface TodayCardProps {
 
 export function TodayCard({ earnings, today }: TodayCardProps): ReactElement {
   const { currency, todayTotal, todayPay, yesterdayTotal } = earnings;
+  const total = formatMoney(todayTotal, currency);
   return (
     <Card>
       <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-1">
@@ -27,8 +31,12 @@ export function TodayCard({ earnings, today }: TodayCardProps): ReactElement {
           <Text variant="label" color="muted">
             {nameOfDay(earnings.today, today)}
           </Text>
-          <Text variant="display" tabular maxFontSizeMultiplier={1.3}>
-            {formatMoney(todayTotal, currency)}
+          <Text
+            variant={total.length > LONGEST_DISPLAY_AMOUNT ? 'title' : 'display'}
+            tabular
+            maxFontSizeMultiplier={1.3}
+          >
+            {total}
           </Text>
         </View>
         <View accessible>

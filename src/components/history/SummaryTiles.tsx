@@ -13,7 +13,7 @@ export function SummaryTiles({
 }: SummaryTilesProps): ReactElement {
   const rating = averageRating && (Math.round(averageRating * 10) / 10).toFixed(1);
   const tiles = [
-    { label: 'Deliveries', value: count },
+    { label: count === 1 ? 'Delivery' : 'Deliveries', value: count },
     { label: 'On time', value: onTimePercent === null ? null : `${onTimePercent}%` },
     { label: 'Rating', spoken: 'Average rating', value: rating, starred: rating !== null },
   ];

@@ -1,17 +1,15 @@
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { addPastDeliveries, seedHistory } from '../../../dev/money';
-import { addZone } from '../../../server/src/admin/zones';
-import { backdate, ZONE } from '../harness';
+import { backdate } from '../harness';
 import { createLedgerWorld, readAllPages } from './ledgerWorld';
+import { addFarZone } from './zones';
 
 const world = await createLedgerWorld();
 afterAll(world.close);
 
 async function riderIn(timezone: string) {
-  const id = crypto.randomUUID();
-  await addZone(world.db, { ...ZONE, id, timezone, center: { lat: 0, lng: 0 } });
-  return world.riderWith(0, 'pay', { zone: id });
+  return world.riderWith(0, 'pay', { zone: await addFarZone(world.db, { timezone }) });
 }
 
 describe('GET /earnings', () => {

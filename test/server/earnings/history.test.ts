@@ -24,7 +24,7 @@ describe('GET /history', () => {
     await world.orderAt('delivered', await world.rider());
 
     expect((await rider.get('/history?period=day')).body).toMatchObject({
-      summary: { count: 3, onTimePercent: 67, averageRating: 4.5, ratedCount: 2, earned: 2370 },
+      summary: { count: 3, onTimePercent: 67, averageRating: 4.5, earned: 2370 },
       deliveries: [
         { storeName: 'Marché Rivoli', payout: 770, adjustments: 120, stars: null, onTime: false },
         { payout: 950, base: 650, tips: 200, bonuses: 100, stars: 5, onTime: true },

@@ -2,10 +2,10 @@ import { randomBytes } from 'node:crypto';
 
 import { afterAll, describe, expect, test } from 'vitest';
 
-import { addZone } from '../../../server/src/admin/zones';
 import { addAdjustment, readBalance } from '../../../server/src/earnings';
-import { openSocket, ZONE } from '../harness';
+import { openSocket } from '../harness';
 import { createLedgerWorld, DISPATCHER_INSERT } from './ledgerWorld';
+import { addFarZone } from './zones';
 
 const world = await createLedgerWorld();
 afterAll(world.close);
@@ -116,16 +116,17 @@ describe('the ledger', () => {
   });
 
   test('earnings never change currency by a move of the rider or an edit of the zone', async () => {
-    const far = { lat: -33.4, lng: -70.6 };
-    await addZone(world.db, { ...ZONE, id: 'pesos', center: far, currency: 'CLP' });
-    await addZone(world.db, { ...ZONE, id: 'euros', center: far });
+    const [euros, pesos] = [
+      await addFarZone(world.db),
+      await addFarZone(world.db, { currency: 'CLP' }),
+    ];
     const rider = await world.riderWith(5000);
     const move = (zone) =>
       world.db.run('UPDATE riders SET zone_id = $2 WHERE id = $1', [rider.id, zone]);
-    await expect(move('pesos')).rejects.toThrow('cannot change currency');
-    expect(await move('euros')).toBe(1);
+    await expect(move(pesos)).rejects.toThrow('cannot change currency');
+    expect(await move(euros)).toBe(1);
     await expect(
-      world.db.run("UPDATE zones SET currency = 'USD' WHERE id = 'euros'"),
+      world.db.run("UPDATE zones SET currency = 'USD' WHERE id = $1", [euros]),
     ).rejects.toThrow('cannot change currency');
   });
 });

@@ -4,15 +4,10 @@ import { expect } from 'vitest';
 
 import { createPayoutProvider, type ProviderMode } from '../../../dev/money';
 import { createWorld } from '../harness';
+import { whereItIsNoon } from './zones';
 
 export const DISPATCHER_INSERT = `INSERT INTO transactions (platform_ref, rider_id, type, amount, order_id)
                                   VALUES ($1, $2, $3, $4, $5)`;
-
-/** A time zone in which no test runs across midnight. */
-export function whereItIsNoon() {
-  const hoursBehind = new Date().getUTCHours() - 12;
-  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
-}
 
 /** Follows `nextBefore` to the end. The address ends in `?` or `&`. */
 export async function readAllPages(rider, address: string) {
