@@ -1,14 +1,17 @@
 import { X509Certificate } from 'node:crypto';
 
-import { countOf } from '@pannier/domain';
+import { countOf, distanceM, type Point } from '@pannier/domain';
 
 import { missingMigrations } from '../database';
 import { causeOf } from '../failure';
 import { GATEWAY_TIMEOUT_MS } from '../gateways/signedPost';
 import { smtpTransport } from '../gateways/smtp';
 import { GATEWAY_URLS, readSettings, readTransport, type Settings } from '../settings';
+import { readOsm } from '../tiles/osm';
 import { print, withDatabase } from './context';
 import { formatTable } from './table';
+
+const COVERED_WITHIN_M = 1000;
 
 /** Says how a part stands, gives nothing when it is not set up, and throws what is wrong. */
 type Check = () => Promise<string | undefined>;
@@ -31,6 +34,27 @@ function checkDatabase(): Promise<string> {
     if (zones === 0) throw new Error('no zone yet, so orders are refused: run "admin zone add"');
     return `migrated, with ${countOf(zones, 'zone')}`;
   }).catch((error) => Promise.reject(new Error(causeOf(error))));
+}
+
+async function checkMap({ MAP_FILE }: Settings): Promise<string | undefined> {
+  if (!MAP_FILE) return undefined;
+  const bareZones = new Set(
+    await withDatabase((db) =>
+      db.rows<Point & { id: string }>('SELECT id, center_lat AS lat, center_lng AS lng FROM zones'),
+    ).catch(() => []),
+  );
+  let roads = 0;
+  await readOsm(MAP_FILE, (element) => {
+    if (element.type === 'way' && element.tags?.highway) roads += 1;
+    if (element.type !== 'node') return;
+    const node = { lat: element.lat, lng: element.lon };
+    for (const zone of bareZones)
+      if (distanceM(zone, node) < COVERED_WITHIN_M) bareZones.delete(zone);
+  });
+  if (roads === 0) throw new Error('holds no roads');
+  const [bare] = bareZones;
+  if (bare) throw new Error(`does not cover the centre of zone ${bare.id}`);
+  return `${countOf(roads, 'road')}, covering every zone`;
 }
 
 async function checkMail({ SMTP_URL }: Settings): Promise<string | undefined> {
@@ -58,6 +82,7 @@ export async function checkSetUp(): Promise<boolean> {
   const checks: [string, Check][] = [
     ['TLS', checkTls],
     ['DATABASE_URL', checkDatabase],
+    ['MAP_FILE', () => checkMap(settings)],
     ['SMTP_URL', () => checkMail(settings)],
     ...GATEWAY_URLS.map((name): [string, Check] => [name, () => checkGateway(settings[name])]),
     ['on-call contact', async () => settings.ON_CALL_PHONE ?? settings.ON_CALL_EMAIL],

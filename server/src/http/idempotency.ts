@@ -34,7 +34,7 @@ function replay<Reply>({ status, body }: StoredReply): Reply | ApiError {
 
 /**
  * Runs a route's write in one transaction, together with its Idempotency-Key, so that a repeat
- * gets the first reply. `orderId` names the order whose customer's details the reply may hold.
+ * gets the first reply. That reply is erased with the customer of `orderId`, by default its own.
  */
 export async function writeOnce<Reply>(
   request: FastifyRequest,
@@ -58,11 +58,12 @@ export async function writeOnce<Reply>(
     const result = await work(tx);
     const [status, body] =
       result instanceof ApiError ? [result.statusCode, result.body] : [200, result];
-    await tx.run('UPDATE stored_replies SET status = $2, body = $3 WHERE key = $1', [
-      key,
-      status,
-      JSON.stringify(body),
-    ]);
+    await tx.run(
+      `UPDATE stored_replies
+          SET status = $2, body = $3, order_id = coalesce(order_id, ($3::json ->> 'orderId')::uuid)
+        WHERE key = $1`,
+      [key, status, JSON.stringify(body)],
+    );
     return result;
   });
   if (outcome instanceof ApiError) throw outcome;
