@@ -3,6 +3,7 @@ import {
   formatPoint,
   routeListSchema,
   routeSchema,
+  routeTrafficSchema,
   SECOND_MS,
   type Stop,
   travelHeading,
@@ -58,9 +59,7 @@ export function createJourney({ orderId, kind, point }: Stop): AppThunk<Journey>
             url: '/route/traffic',
             method: 'POST',
             body: { polyline },
-            reply: routeSchema
-              .pick({ durationS: true, traffic: true })
-              .extend({ closed: z.boolean() }),
+            reply: routeTrafficSchema,
           }),
         report: ({ polyline }) =>
           ask({

@@ -1,8 +1,17 @@
-import { decodeLine, type Point, type Route, RouteLine } from '@pannier/domain';
+import {
+  decodeLine,
+  followRoute,
+  formatPoint,
+  type Point,
+  type Route,
+  RouteLine,
+} from '@pannier/domain';
 import type { Page } from '@playwright/test';
 import CheapRuler from 'cheap-ruler';
+import sharp from 'sharp';
 
 import { townPoint } from '../../dev/town';
+import { clearTraffic, closeRoad, jamRoad } from '../../dev/traffic';
 import {
   expect,
   expectAccessible,
@@ -16,6 +25,8 @@ import {
 const FROM = townPoint([0, -9.5]);
 const TO = townPoint([3.5, 6.1]);
 
+const HEAVY_TRAFFIC_RED = 0xe0392b;
+
 const nextTurn = (page: Page) => page.getByRole('heading').first();
 const minutesLeft = async (page: Page) => parseInt(await page.getByTestId('time-left').innerText());
 
@@ -23,9 +34,9 @@ const minutesLeft = async (page: Page) => parseInt(await page.getByTestId('time-
 async function navigate(page: Page, phone: Phone, world: TownWorld) {
   const rider = await world.rider({ vehicle: 'car' });
   const order = await world.orderAt('picked_up', rider, { drop_lat: TO.lat, drop_lng: TO.lng });
-  const ask = () => rider.get(`/route?from=${FROM.lat},${FROM.lng}&to=${TO.lat},${TO.lng}`);
-  await expect.poll(async () => (await ask()).status).toBe(200);
-  const routes: Route[] = (await ask()).body.routes;
+  await world.server.app.directions.ready();
+  const offered = await rider.get(`/route?from=${formatPoint(FROM)}&to=${formatPoint(TO)}`);
+  const routes: Route[] = offered.body.routes;
 
   const asked: URLSearchParams[] = [];
   const reported: string[] = [];
@@ -114,9 +125,7 @@ test('40 m off the route changes nothing, and 60 m off re-routes along the headi
   const astray = riding(line, 330, 60);
   await phone.moveTo(astray);
   await expect.poll(() => reported).toHaveLength(2);
-  expect(askedWhileMoving().at(-1)?.get('from')).toBe(
-    `${astray.lat.toFixed(6)},${astray.lng.toFixed(6)}`,
-  );
+  expect(askedWhileMoving().at(-1)?.get('from')).toBe(formatPoint(astray));
   expect(askedWhileMoving().at(-1)?.get('heading')).toBe(String(astray.heading));
   await saveScreenshots(page, 'navigation-rerouted');
 });
@@ -149,5 +158,56 @@ test('with no route there is a straight line, until guidance comes back by itsel
     await saveScreenshots(page, 'navigation-offline');
     await phone.moveTo(riding(line, line.lengthM));
     await expect(nextTurn(page)).toContainText('You have arrived');
+  });
+});
+
+test.describe('traffic', () => {
+  test.afterEach(({ world }) => clearTraffic(world.db));
+
+  async function heavyTrafficPixels(page: Page) {
+    const pixels = await sharp(await page.screenshot())
+      .removeAlpha()
+      .raw()
+      .toBuffer();
+    let count = 0;
+    for (let at = 0; at < pixels.length; at += 3)
+      count += Number(pixels.readUIntBE(at, 3) === HEAVY_TRAFFIC_RED);
+    return count;
+  }
+
+  test('a jam changes the colour, the arrival time and the route; a closure gives a detour', async ({
+    page,
+    phone,
+    world,
+  }) => {
+    const { line, reported } = await navigate(page, phone, world);
+    const followed = () => new RouteLine(decodeLine(reported.at(-1)));
+    await expect.poll(() => reported).toHaveLength(1);
+    await expect(page.getByRole('img', { name: 'You' })).toBeVisible();
+    expect(await heavyTrafficPixels(page)).toBe(0);
+    const freeMinutes = await minutesLeft(page);
+
+    await jamRoad(world.db, line.slice(600, 1100));
+    await expect(page.getByText('Heavy traffic')).toBeVisible();
+    await expect.poll(() => heavyTrafficPixels(page)).toBeGreaterThan(50);
+    const jammedMinutes = await minutesLeft(page);
+    expect(jammedMinutes).toBeGreaterThan(freeMinutes + 3);
+    await saveScreenshots(page, 'navigation-jam');
+
+    await page
+      .getByRole('alert')
+      .getByRole('button', { name: /min faster/ })
+      .click();
+    await expect.poll(() => reported).toHaveLength(2);
+    expect(followRoute(followed(), line.at(900)).onRoute).toBe(false);
+    expect(await minutesLeft(page)).toBeLessThan(jammedMinutes);
+    await expect(page.getByText('Heavy traffic')).toBeHidden();
+
+    await closeRoad(world.db, followed().slice(1300, 1700));
+    await expect(page.getByText('A road ahead is closed')).toBeVisible();
+    await saveScreenshots(page, 'navigation-closure');
+    await page.getByRole('button', { name: /Take the detour/ }).click();
+    await expect(page.getByText('A road ahead is closed')).toBeHidden();
+    await expect.poll(() => new Set(reported).size).toBe(3);
   });
 });
