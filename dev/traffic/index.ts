@@ -1,1 +1,2 @@
 export * from './roads';
+export * from './simulatedRiders';

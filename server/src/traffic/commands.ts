@@ -1,3 +1,12 @@
 import type { Command } from 'commander';
 
-export function addTrafficCommands(_program: Command): void {}
+import { addReportCommands } from './live/commands';
+import { addLearnCommand } from './usual/commands';
+
+export function addTrafficCommands(program: Command): void {
+  const traffic = program
+    .command('traffic')
+    .description('report jams and closures, and learn usual speeds from past trips');
+  addReportCommands(traffic);
+  addLearnCommand(traffic);
+}

@@ -31,13 +31,18 @@ function fingerprintOf(fixes: Fix[], vehicle: Vehicle): string {
   return fingerprint(vehicle, ...ends.map((fix) => `${Math.floor(fix.atS)} ${formatPoint(fix)}`));
 }
 
+/** Whether a trip's ends can be trusted, and it set out to get from one to the other. */
+export function isDirectTrip(fixes: Fix[]): boolean {
+  const [from, to] = [fixes[0], fixes.at(-1)];
+  if (!from || !to || fixes.some((fix, nth) => isJump(fixes[nth - 1] ?? fix, fix))) return false;
+  const riddenM = fixes.reduce((sum, fix, nth) => sum + distanceM(fixes[nth - 1] ?? fix, fix), 0);
+  return riddenM >= SHORTEST_TRIP_M && riddenM <= MOST_ROUNDABOUT * distanceM(from, to);
+}
+
 /** What would have been promised for this trip, had it been asked before learning from it. */
 async function judge(engine: Engine, fixes: Fix[], vehicle: Vehicle): Promise<Outcome | undefined> {
-  const [from, to] = [fixes[0], fixes.at(-1)];
-  if (!from || !to || fixes.some((fix, nth) => isJump(fixes[nth - 1] ?? fix, fix)))
-    return undefined;
-  const riddenM = fixes.reduce((sum, fix, nth) => sum + distanceM(fixes[nth - 1] ?? fix, fix), 0);
-  if (riddenM > MOST_ROUNDABOUT * distanceM(from, to)) return undefined;
+  if (!isDirectTrip(fixes)) return undefined;
+  const [from, to] = [fixes[0], fixes.at(-1)] as [Fix, Fix];
   const trip = { from, to, vehicle, departAtMs: from.atS * SECOND_MS };
   const found = await findCandidates(engine, trip, 'thorough').catch(unlessUnroutable);
   const predictedS = found ? totalS(found[0]) : 0;
