@@ -15,9 +15,9 @@ const NOTES = [
 ];
 const PICKUP_NOTES = ['Collect from the shelf beside the tills.', 'Ask at the service desk.', null];
 
-const TO_STORE_M = 500;
+const TO_STORE_M = 700;
 // Far enough for the customer to hear "on the way" well before "close by".
-const TO_DOOR_M = 1500;
+const TO_DOOR_M = 1700;
 
 export interface OrderTerms {
   dueInMinutes: number;

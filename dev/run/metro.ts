@@ -6,7 +6,7 @@ import { startChild } from './child';
 import { firstReply } from './progress';
 
 const NOISE =
-  /Starting (project|Metro)|Networking has been|Skipping|Waiting on|Logs for your|Logs will appear|Running application|React DevTools|rootTag|Development-level|Performance optimizations/;
+  /Starting (project|Metro)|Networking has been|Skipping|Waiting on|Logs for your|Logs will appear|Running application|React DevTools|rootTag|Development-level|Performance optimizations|\(1 module\)/;
 
 export function startMetro({ metroUrl, forPhone }: Addresses): () => Promise<void> {
   const { port } = new URL(metroUrl);

@@ -6,8 +6,10 @@ import * as z from 'zod';
 import { startSession } from '../../server/src/auth/sessions';
 import { dispatchOrder } from '../demo/orders';
 import { addFreshRider } from '../demo/riders';
+import { clearTraffic, closeRoad, jamRoad } from '../traffic';
 import type { Bench } from './bench';
 import { takeSnapshot } from './snapshot';
+import { findWay } from './way';
 
 export type Command<Input, Output> = (bench: Bench, input: Input) => Promise<Output>;
 
@@ -58,6 +60,17 @@ export const commands = {
   cancelOrder: command({ id: idSchema }, ({ db }, { id }) =>
     db.run("UPDATE orders SET state = 'cancelled' WHERE id = $1", [id]),
   ),
+
+  findWay: command({ token: z.string().nullable(), from: pointSchema }, (bench, { token, from }) =>
+    findWay(bench, token, from),
+  ),
+
+  obstruct: command(
+    { kind: z.enum(['jam', 'closure']), points: z.array(pointSchema).min(2) },
+    ({ db }, { kind, points }) => (kind === 'jam' ? jamRoad : closeRoad)(db, points),
+  ),
+
+  clearTraffic: command({}, ({ db }) => clearTraffic(db)),
 
   credit: command(
     { riderId: idSchema, type: z.enum(['tip', 'bonus']), amount: z.int32().positive() },

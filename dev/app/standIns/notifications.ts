@@ -18,6 +18,6 @@ export const notifications: Notifications = {
     return handset.watch('tap', report);
   },
   ring: async ({ title, body, url }) =>
-    handset.record({ kind: 'rang', text: `${title}: ${body}`, url }),
+    handset.record({ kind: 'rang', text: `${title} · ${body}`, url }),
   dismiss: async () => undefined,
 };

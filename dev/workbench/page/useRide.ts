@@ -1,4 +1,4 @@
-import { decodeLine, type Point, RouteLine, SECOND_MS } from '@pannier/domain';
+import { type Point, RouteLine, SECOND_MS } from '@pannier/domain';
 import CheapRuler from 'cheap-ruler';
 import { useEffect, useRef, useState } from 'react';
 
@@ -9,7 +9,7 @@ import { useScene } from './scene';
 const FIX_EVERY_MS = 250;
 export const NEAR_M = 300;
 export const STRAY_M = 120;
-export const PACES = [1, 4, 12] as const;
+export const PACES = [1, 8, 25] as const;
 
 export interface Ride {
   riding: boolean;
@@ -33,7 +33,7 @@ interface Way {
 export function useRide(): Ride {
   const { home } = useScene();
   const [way, setWay] = useState<Way | null>(null);
-  const [pace, setPace] = useState<number>(PACES[2]);
+  const [pace, setPace] = useState<number>(PACES[1]);
   const riddenM = useRef(0);
 
   useEffect(() => {
@@ -53,8 +53,8 @@ export function useRide(): Ride {
 
   async function findWay(): Promise<Way> {
     const from = handset.get('position') ?? home;
-    const { polyline, metresPerS } = await send('findWay', { token: handset.get('token'), from });
-    return { line: new RouteLine(decodeLine(polyline)), metresPerS };
+    const { points, metresPerS } = await send('findWay', { token: handset.get('token'), from });
+    return { line: new RouteLine(points), metresPerS };
   }
 
   function standAt({ lat, lng }: Point): void {

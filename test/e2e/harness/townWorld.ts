@@ -40,6 +40,7 @@ export async function createTownWorld() {
     pagesDir: PAGES_DIR,
     environment: { MAP_FILE: await writeTown(MAP_DIR), DATA_DIR: MAP_DIR },
   });
+  await world.server.app.directions.ready();
   const { sms, mail, push } = world.gateways;
   const messagesTo = (address: string) =>
     [...sms.sent, ...mail.sent].filter(({ to }) => to === address);
