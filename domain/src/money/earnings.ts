@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { idSchema, instantSchema } from '../common';
 import { payoutAllowanceSchema } from './payout';
 
-export const transactionSchema = z.object({
+const transactionSchema = z.object({
   id: idSchema,
   type: z.enum(['delivery', 'tip', 'bonus', 'payout', 'payout_fee', 'adjustment']),
   /** Signed: what the row adds to the balance, unless it failed. */

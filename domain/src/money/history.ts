@@ -11,7 +11,7 @@ export const historyQuerySchema = pageQuerySchema.extend({
 });
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 
-export const pastDeliverySchema = paySchema.extend({
+const pastDeliverySchema = paySchema.extend({
   orderId: idSchema,
   storeName: z.string(),
   deliveredAt: instantSchema,
@@ -28,7 +28,7 @@ export const pastDeliverySchema = paySchema.extend({
 });
 export type PastDelivery = z.infer<typeof pastDeliverySchema>;
 
-export const historySummarySchema = z.object({
+const historySummarySchema = z.object({
   count: z.number(),
   /** Null with no delivery. */
   onTimePercent: z.number().nullable(),
@@ -39,7 +39,7 @@ export const historySummarySchema = z.object({
 });
 export type HistorySummary = z.infer<typeof historySummarySchema>;
 
-export const chartBarSchema = daySpanSchema.extend({ count: z.number(), earned: z.number() });
+const chartBarSchema = daySpanSchema.extend({ count: z.number(), earned: z.number() });
 export type ChartBar = z.infer<typeof chartBarSchema>;
 
 export const historySchema = daySpanSchema.extend({
