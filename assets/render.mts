@@ -20,6 +20,7 @@ const PICTURES: Record<string, Picture> = {
   'adaptive-icon': { size: 432, share: 0.48 },
   'notification-icon': { size: 96, share: 0.96, white: true },
   splash: { size: 600, share: 0.56 },
+  favicon: { size: 48, share: 0.8, ground: 0.24 },
   mark: { size: 192, share: 0.72, ground: 0.24 },
 };
 

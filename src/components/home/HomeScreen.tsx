@@ -13,24 +13,32 @@ import { SetOfflineBanner } from './SetOfflineBanner';
 
 export function HomeScreen(): ReactElement {
   const rider = useRider();
-  const { refresh } = useOrders();
+  const { orders, refresh } = useOrders();
   const [refusals, bringBannerIntoView] = useReducer((count: number) => count + 1, 0);
   const onDuty = rider?.onDuty ?? false;
+  // An offer lasts a minute, so no standing advice may push it out of sight.
+  const hasOffer = orders.some(({ state }) => state === 'offered');
+  const permissionBanners = (
+    <>
+      <LocationBanner />
+      <NotificationsBanner />
+    </>
+  );
   return (
     <Screen
       title="Home"
       topic={String(refusals)}
       onRefresh={refresh}
-      footer={<DutySwitch onDuty={onDuty} onLocationNeeded={bringBannerIntoView} />}
+      footer={rider && <DutySwitch onDuty={onDuty} onLocationNeeded={bringBannerIntoView} />}
     >
       <SyncLine />
       <SyncNotices />
-      <LocationBanner />
       {rider?.setOfflineAt && <SetOfflineBanner at={rider.setOfflineAt} />}
-      <NotificationsBanner />
-      <ZoneMap />
+      {!hasOffer && permissionBanners}
+      {rider && <ZoneMap />}
       <StopPlan />
       <OrderQueue onDuty={onDuty} />
+      {hasOffer && permissionBanners}
     </Screen>
   );
 }

@@ -2,9 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/src/components/ui';
+import type { TypeStyle } from '@/src/design-system';
 
-/** The longest label that fits one line of a small phone at the largest size. */
-const SHORT_LABEL = 9;
+/** The largest type in which the label takes a line or two of a small phone. */
+function typeFor(code: string): TypeStyle {
+  if (code.length <= 8) return 'giant';
+  return code.length <= 20 ? 'display' : 'title';
+}
 
 interface BagLabelProps {
   code: string;
@@ -19,7 +23,7 @@ export function BagLabel({ code, customerFirstName }: BagLabelProps): ReactEleme
         Bag label
       </Text>
       <Text
-        variant={code.length > SHORT_LABEL ? 'display' : 'giant'}
+        variant={typeFor(code)}
         color="onAccent"
         tabular
         maxFontSizeMultiplier={1.2}
