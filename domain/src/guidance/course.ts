@@ -7,6 +7,8 @@ export interface CourseStep extends RouteStep {
   startM: number;
   /** Seconds from this turn to the route's end. */
   toEndS: number;
+  /** On a roundabout, how far its exit points from the way in, in degrees clockwise. */
+  exitAngle?: number;
 }
 
 /** A route made ready to be followed. */
@@ -36,14 +38,22 @@ export interface Guidance {
 }
 
 const JAMS = ['heavy', 'slow'] as const;
+/** Roads bend where they meet a roundabout, so their direction is read this far from it. */
+const SLIP_ROAD_M = 25;
 const SOON_AFTER_M = 80;
 const ARRIVED_M = 25;
 
 export function prepareCourse(route: Route): Course {
   const line = new RouteLine(decodeLine(route.polyline));
   let toEndS = route.steps.reduce((sum, step) => sum + step.durationS, 0);
-  const steps = route.steps.map((step) => {
-    const placed = { ...step, startM: line.metresTo(step.pointIndex), toEndS };
+  const steps = route.steps.map((step, index) => {
+    const placed: CourseStep = { ...step, startM: line.metresTo(step.pointIndex), toEndS };
+    if (step.turn === 'roundabout') {
+      const exitM = line.metresTo(route.steps[index + 1]?.pointIndex ?? step.pointIndex);
+      const turned =
+        line.at(exitM + SLIP_ROAD_M).bearing - line.at(placed.startM - SLIP_ROAD_M).bearing;
+      placed.exitAngle = ((turned + 540) % 360) - 180;
+    }
     toEndS -= step.durationS;
     return placed;
   });
@@ -58,7 +68,8 @@ export function guidanceAt({ line, steps, jamEndsM }: Course, alongM: number): G
   const next = steps[nextIndex];
   if (!next) throw new Error('A route needs at least one step.');
   const current = steps[nextIndex - 1] ?? next;
-  const after = steps[nextIndex + 1];
+  // A roundabout's own instruction already names the step that leaves it.
+  const after = next.turn === 'roundabout' ? undefined : steps[nextIndex + 1];
 
   const toNextM = Math.max(0, next.startM - alongM);
   const shareOfStepLeft = toNextM === 0 ? 0 : toNextM / (next.startM - current.startM);

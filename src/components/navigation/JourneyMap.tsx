@@ -5,7 +5,8 @@ import { AppMap } from '@/src/components/map';
 import type { StopWords } from '@/src/components/plan';
 import type { Journey } from '@/src/services/journey';
 
-import { calloutSpot, cornersOf, journeyLines, riderPose, timeDifference } from './journeyScene';
+import { calloutsFor } from './callouts';
+import { cornersOf, journeyLines, riderPose } from './journeyScene';
 import { useJourneyState } from './useJourney';
 import type { MapViewpoint } from './useViewpoint';
 
@@ -35,17 +36,7 @@ export function JourneyMap({
   const markers: MapMarker[] = [
     { id: 'stop', kind: words.pin, label: words.name, position: stop.point },
   ];
-  if (followed) {
-    for (const way of state.alternatives) {
-      const others = ways.filter((other) => other !== way).map(({ course }) => course);
-      markers.push({
-        id: way.id,
-        kind: 'callout',
-        label: timeDifference(way, followed),
-        position: calloutSpot(way.course, ...others),
-      });
-    }
-  }
+  if (followed) markers.push(...calloutsFor(followed, state.alternatives));
   if (rider && !stop.reached) markers.push({ id: 'rider', kind: 'rider', label: 'You', ...rider });
 
   function camera(): MapCamera {

@@ -7,7 +7,6 @@ import { EmergencyButton } from '@/src/components/emergency';
 import { describeStop } from '@/src/components/plan';
 
 import { JourneyMap } from './JourneyMap';
-import { JourneyNotice } from './JourneyNotice';
 import { MapControls } from './MapControls';
 import { ThenTurn } from './ThenTurn';
 import { TripPanel } from './TripPanel';
@@ -41,12 +40,11 @@ export function Leg({ order, stop }: LegProps): ReactElement {
       />
       <View
         pointerEvents="box-none"
-        className="gap-2 px-2"
+        className="px-2"
         style={{ paddingTop: safe.top + 8 }}
         onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}
       >
         <TurnCard journey={journey} stop={stop} words={words} />
-        {!stop.reached && <JourneyNotice journey={journey} />}
       </View>
       <View pointerEvents="box-none" className="flex-1 justify-between px-2 pb-7 pt-2">
         <View pointerEvents="box-none" className="flex-row-reverse items-start justify-between">

@@ -5,7 +5,7 @@ import { Icon, IconButton, Text } from '@/src/components/ui';
 import type { Journey } from '@/src/services/journey';
 import { classes } from '@/src/utils/classes';
 
-import { timeDifference } from './journeyScene';
+import { timeDifference } from './callouts';
 import { useJourneyState } from './useJourney';
 
 interface RouteChoicesProps {

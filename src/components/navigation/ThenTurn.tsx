@@ -31,7 +31,7 @@ export function ThenTurn({ journey }: ThenTurnProps): ReactElement | null {
       <Text variant="strong" color={color} maxFontSizeMultiplier={1.2}>
         Then
       </Text>
-      <TurnArrow turn={step.turn} exit={step.exit} size={26} color={color} />
+      <TurnArrow step={step} size={26} color={color} />
     </View>
   );
 }

@@ -21,7 +21,7 @@ export function TrafficAhead({ journey }: TrafficAheadProps): ReactElement | nul
   const { reachable } = useConnection();
   const jam = useJourneyState(
     journey,
-    ({ followed, search }) => search === 'none' && followed?.guidance.jamAhead,
+    ({ followed, search, closed }) => search === 'none' && !closed && followed?.guidance.jamAhead,
   );
   const remark = reachable ? jam : 'offline';
   if (!remark) return null;

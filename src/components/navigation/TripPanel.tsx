@@ -8,6 +8,7 @@ import type { StopWords } from '@/src/components/plan';
 import { Divider, Icon, IconButton, Text } from '@/src/components/ui';
 import type { Journey } from '@/src/services/journey';
 
+import { JourneyNotice } from './JourneyNotice';
 import { RouteChoices } from './RouteChoices';
 import { TripFigures } from './TripFigures';
 import { TripSheet } from './TripSheet';
@@ -30,6 +31,7 @@ export function TripPanel({ journey, order, stop, words }: TripPanelProps): Reac
       ) : null}
       {!stop.reached && (
         <>
+          <JourneyNotice journey={journey} />
           <RouteChoices journey={journey} />
           <TripFigures journey={journey} stop={stop} />
           <Divider />

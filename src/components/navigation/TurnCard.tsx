@@ -1,4 +1,4 @@
-import { distanceM, formatDistance, type RouteStep, type Stop } from '@pannier/domain';
+import { type CourseStep, distanceM, formatDistance, type Stop } from '@pannier/domain';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -18,7 +18,7 @@ const TURN_NOW_M = 15;
 interface Sign {
   headline: string;
   detail: string;
-  step?: RouteStep;
+  step?: CourseStep;
   icon?: IconName;
 }
 
@@ -38,10 +38,11 @@ function signFor({ fix, followed, search }: JourneyState, stop: Stop, words: Sto
   if (search === 'searching') return { headline: 'Re-routing…', detail: words.task };
 
   const { next, toNextM } = followed.guidance;
+  const street = [next.exit && `Exit ${next.exit}`, next.street].filter(Boolean).join(' · ');
   return {
     step: next,
     headline: toNextM < TURN_NOW_M ? 'Now' : formatDistance(toNextM),
-    detail: next.turn === 'arrive' ? words.name : next.street || next.instruction,
+    detail: next.turn === 'arrive' ? words.name : street || next.instruction,
   };
 }
 
@@ -64,7 +65,7 @@ export function TurnCard({ journey, stop, words }: TurnCardProps): ReactElement 
       aria-label={`${headline}: ${step?.instruction ?? detail}`}
       className={classes('min-h-28 flex-row items-center gap-4 rounded-sheet px-4 py-2', ground)}
     >
-      {step && <TurnArrow turn={step.turn} exit={step.exit} size={60} color={color} />}
+      {step && <TurnArrow step={step} size={60} color={color} />}
       {icon && <Icon name={icon} size={40} color={color} />}
       {!step && !icon && <ActivityIndicator aria-hidden size="large" color={palette[color]} />}
       <View className="flex-1">

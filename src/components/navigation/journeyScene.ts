@@ -1,16 +1,14 @@
 import {
   type Course,
   distanceM,
-  formatDuration,
   type GuidanceFix,
   type MapLine,
   type Point,
-  spotsApart,
   travelHeading,
 } from '@pannier/domain';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { isOn, type JourneyState, secondsSlower, type Way } from '@/src/services/journey';
+import { isOn, type JourneyState, type Way } from '@/src/services/journey';
 
 /** A fix this near the route is drawn on it. */
 const SNAP_M = 25;
@@ -60,15 +58,6 @@ export function journeyLines(
   return lines;
 }
 
-/** The middle of the part that an alternative shares with no other route. */
-export const calloutSpot = weakMapMemoize(({ line }: Course, ...others: Course[]): Point => {
-  const own = spotsApart(
-    line,
-    others.map((other) => other.line),
-  );
-  return own[own.length >> 1] ?? line.at(line.lengthM / 2);
-});
-
 const cornersFrom = weakMapMemoize(({ line }: Course, fromM: number): Point[] => {
   const points = line.slice(fromM);
   return [Math.min, Math.max].map((extreme) =>
@@ -96,12 +85,4 @@ export function riderPose(
     position: { lat, lng },
     heading: snapped ? spot.bearing : (travelHeading(fix) ?? spot?.bearing ?? null),
   };
-}
-
-/** "+2 min", "3 min faster" or "Same time". */
-export function timeDifference(way: Way, followed: Way): string {
-  const minutes = Math.round(secondsSlower(way, followed) / 60);
-  if (minutes === 0) return 'Same time';
-  const amount = formatDuration(Math.abs(minutes) * 60);
-  return minutes > 0 ? `+${amount}` : `${amount} faster`;
 }

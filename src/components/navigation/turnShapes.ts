@@ -4,24 +4,27 @@ import type { Turn } from '@pannier/domain';
 export type Dot = readonly [x: number, y: number];
 
 export const GRID = 48;
-const BARB = 13;
 
 /** Angles are in degrees, clockwise from the right. */
-function arc([x, y]: Dot, radius: number, from: number, to: number): Dot[] {
+function dotAt([x, y]: Dot, radius: number, degrees: number): Dot {
+  const angle = (degrees * Math.PI) / 180;
+  return [x + radius * Math.cos(angle), y + radius * Math.sin(angle)];
+}
+
+function arc(center: Dot, radius: number, from: number, to: number): Dot[] {
   const pieces = Math.ceil(Math.abs(to - from) / 18);
-  return Array.from({ length: pieces + 1 }, (_, piece) => {
-    const angle = ((from + ((to - from) * piece) / pieces) * Math.PI) / 180;
-    return [x + radius * Math.cos(angle), y + radius * Math.sin(angle)];
-  });
+  return Array.from({ length: pieces + 1 }, (_, piece) =>
+    dotAt(center, radius, from + ((to - from) * piece) / pieces),
+  );
 }
 
 /** A path that ends at `tip`, and the head on that end. */
-function arrow(tail: Dot[], tip: Dot): Dot[][] {
+function arrow(tail: Dot[], tip: Dot, barbLength = 13): Dot[][] {
   const [x, y] = tail.at(-1) ?? tip;
   const back = Math.atan2(y - tip[1], x - tip[0]);
   const barb = (side: number): Dot => {
     const angle = back + (side * Math.PI) / 4;
-    return [tip[0] + BARB * Math.cos(angle), tip[1] + BARB * Math.sin(angle)];
+    return [tip[0] + barbLength * Math.cos(angle), tip[1] + barbLength * Math.sin(angle)];
   };
   return [
     [...tail, tip],
@@ -40,7 +43,7 @@ const sharp = arrow([[10, 43], ...arc([15, 12], 5, 180, 315)], [40, 32]);
 const around = arrow([[9, 43], ...arc([21, 18], 12, 180, 360)], [33, 37]);
 
 /** Each turn as the paths that draw it. Arriving has an icon instead. */
-export const TURN_SHAPES: Record<Exclude<Turn, 'arrive'>, Dot[][]> = {
+export const TURN_SHAPES: Record<Exclude<Turn, 'arrive' | 'roundabout'>, Dot[][]> = {
   depart: straight,
   straight,
   slight_right: slight,
@@ -51,11 +54,15 @@ export const TURN_SHAPES: Record<Exclude<Turn, 'arrive'>, Dot[][]> = {
   sharp_left: mirrored(sharp),
   uturn_right: around,
   uturn_left: mirrored(around),
-  roundabout: [
-    arc([24, 20], 15, 0, 360),
-    [
-      [24, 35],
-      [24, 45],
-    ],
-  ],
 };
+
+export const RING = { center: [24, 24] as Dot, radius: 9 };
+
+/** The road into a roundabout, and the arrow out of it. */
+export function roundaboutShape(exitAngle: number): Dot[][] {
+  // An exit that leads straight back would be drawn over the road in.
+  const degrees = Math.max(-135, Math.min(135, Math.round(exitAngle / 45) * 45));
+  const outward = (radius: number): Dot => dotAt(RING.center, radius, degrees - 90);
+  const wayIn = [RING.radius, 22].map((radius) => dotAt(RING.center, radius, 90));
+  return [wayIn, ...arrow([outward(RING.radius)], outward(24), 8)];
+}

@@ -7,7 +7,6 @@ import {
   remainderOf,
   retimed,
   type Route,
-  SECOND_MS,
 } from '@pannier/domain';
 
 import { Announcer } from './Announcer';
@@ -21,41 +20,23 @@ import {
   withRoutes,
   withTraffic,
 } from './journeyState';
+import type { JourneyPorts, KeptJourney } from './ports';
+import { Requests } from './Requests';
 import { isOn, startWay } from './way';
 
-const FIRST_RETRY_MS = 2 * SECOND_MS;
-const SLOWEST_RETRY_MS = 15 * SECOND_MS;
 /** A rider far from any road is off every route, and asking from the same spot changes nothing. */
 const MOVE_BEFORE_ASKING_AGAIN_M = 30;
-
-/** What is kept on the phone, so that guidance can start again with no signal. */
-export interface KeptJourney {
-  route: Route;
-  toleratedS: number;
-}
-
-export interface JourneyPorts {
-  findRoutes(from: GuidanceFix): Promise<Route[]>;
-  checkTraffic(route: Route): Promise<Pick<Route, 'durationS' | 'traffic'> & { closed: boolean }>;
-  /** Tells the server which route lies behind the customer's arrival time. */
-  report(route: Route): Promise<unknown>;
-  keep(journey: KeptJourney): void;
-  say(sentence: string): void;
-  nowMs(): number;
-}
 
 /** Guides a rider to one stop: finds routes, follows one, speaks, re-routes and watches traffic. */
 export class Journey {
   private current = NOT_STARTED;
   private readonly listeners = new Set<() => void>();
   private readonly announcer: Announcer;
+  private readonly requests: Requests;
   private running = false;
-  private asking = false;
   private routedFrom: Point | null = null;
   private trafficIsStale = false;
   private unreported = false;
-  private failures = 0;
-  private askAgainAtMs = 0;
 
   constructor(
     private readonly stop: Point,
@@ -63,6 +44,11 @@ export class Journey {
     private kept?: KeptJourney,
   ) {
     this.announcer = new Announcer(ports.say);
+    this.requests = new Requests(ports.nowMs, (failed) => {
+      if (failed && this.current.search === 'searching')
+        this.set({ ...this.current, search: 'failed' });
+      this.tick();
+    });
   }
 
   get state(): JourneyState {
@@ -91,7 +77,7 @@ export class Journey {
   /** Traffic has changed, or the connection is back. */
   refresh(): void {
     this.trafficIsStale = true;
-    this.askAgainAtMs = 0;
+    this.requests.hurry();
     this.tick();
   }
 
@@ -108,7 +94,8 @@ export class Journey {
   tick(): void {
     const { fix, followed, alternatives, search } = this.current;
     if (!fix || !this.running || isAtDoorstep(this.current, this.stop)) return;
-    if (followed && !needsNewRoute(followed.footing, this.ports.nowMs())) return this.upkeep(fix);
+    const guiding = followed && search === 'none';
+    if (guiding && !needsNewRoute(followed.footing, this.ports.nowMs())) return this.upkeep(fix);
 
     const taken = alternatives.find(isOn);
     if (taken) return this.choose(taken.id);
@@ -117,34 +104,15 @@ export class Journey {
     }
     if (search === 'none') {
       this.routedFrom = null;
-      this.askAgainAtMs = 0;
+      this.requests.hurry();
       this.set({ ...this.current, search: 'searching' });
     }
-    this.ask(() => this.reroute(fix));
+    this.requests.send(() => this.reroute(fix));
   }
 
   private upkeep(fix: GuidanceFix): void {
-    if (this.unreported) this.ask(() => this.report());
-    else if (this.trafficIsStale) this.ask(() => this.checkTraffic(fix));
-  }
-
-  /** One request at a time, with a growing pause after each failure. */
-  private ask(request: () => Promise<void>): void {
-    if (this.asking || this.ports.nowMs() < this.askAgainAtMs) return;
-    this.asking = true;
-    void request()
-      .then(
-        () => (this.failures = 0),
-        () => {
-          const pauseMs = Math.min(FIRST_RETRY_MS * 2 ** this.failures++, SLOWEST_RETRY_MS);
-          this.askAgainAtMs = this.ports.nowMs() + pauseMs;
-          if (this.current.search === 'searching') this.set({ ...this.current, search: 'failed' });
-        },
-      )
-      .then(() => {
-        this.asking = false;
-        this.tick();
-      });
+    if (this.unreported) this.requests.send(() => this.report());
+    else if (this.trafficIsStale) this.requests.send(() => this.checkTraffic(fix));
   }
 
   private async reroute(from: GuidanceFix): Promise<void> {
@@ -199,9 +167,11 @@ export class Journey {
   private resume({ route, toleratedS }: KeptJourney, fix: GuidanceFix): void {
     this.kept = undefined;
     const way = startWay(route, fix);
-    if (!isOn(way)) return;
+    const resumed = { ...withRoutes(this.current, [way]), toleratedS };
     this.trafficIsStale = true;
-    this.follow({ ...withRoutes(this.current, [way]), toleratedS });
+    if (isOn(way)) this.follow(resumed);
+    // With no signal, finding the way back to it is the rider's best hope.
+    else this.set({ ...resumed, search: 'searching' });
   }
 
   private follow(state: JourneyState): void {

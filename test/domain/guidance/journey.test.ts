@@ -164,3 +164,12 @@ test('a closed route is not kept as an alternative to its detour', async () => {
   journey.choose(journey.state.alternatives[0].id);
   expect(journey.state).toMatchObject({ closed: false, alternatives: [] });
 });
+
+test('a kept route survives a first fix that lies far from it', async () => {
+  const { journey, ports, standAt, via } = setOff({ route: side, toleratedS: 0 });
+  ports.findRoutes.mockRejectedValue(new Error('no signal'));
+  await standAt(at(-900, -900));
+  expect(journey.state.search).toBe('failed');
+  await standAt(at(200, 300));
+  expect([journey.state.search, via()]).toEqual(['none', 'Side']);
+});
