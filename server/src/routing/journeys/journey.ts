@@ -6,6 +6,7 @@ import {
   followRoute,
   type MovingPoint,
   OFF_ROUTE_M,
+  type Point,
   RouteLine,
   type Stop,
   stopsOf,
@@ -28,6 +29,8 @@ const ASK_AGAIN_AFTER_M = 300;
 export interface Itinerary {
   stops: Stop[];
   legs: Leg[];
+  /** The road from the rider to the first stop, where there is a route. */
+  pathAhead?: () => Point[];
 }
 
 function timeLeft(course: Course, line: RouteLine, alongM: number): Leg {
@@ -77,11 +80,11 @@ export class Journey {
       return startingWith(estimateLeg(position, next.point, vehicle));
     }
 
-    this.line ??= new RouteLine(decodeLine(course.polyline));
-    const { alongM, onRoute } = followRoute(this.line, position, this.alongM);
+    const line = (this.line ??= new RouteLine(decodeLine(course.polyline)));
+    const { alongM, onRoute } = followRoute(line, position, this.alongM);
     // A rider who is still indoors, far from where the route starts, has not left it.
     if (!onRoute && movedM > OFF_ROUTE_M) return undefined;
-    this.alongM = onRoute ? alongM : 0;
-    return startingWith(timeLeft(course, this.line, this.alongM));
+    const doneM = (this.alongM = onRoute ? alongM : 0);
+    return { ...startingWith(timeLeft(course, line, doneM)), pathAhead: () => line.slice(doneM) };
   }
 }
