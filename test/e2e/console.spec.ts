@@ -1,7 +1,7 @@
 import { photoForm, samplePhoto } from '../server/harness';
 import { act, askSupport, caseOf, textsOf } from '../server/support/helpers';
 import { expect, expectAccessible, PASSWORD, saveScreenshots, START, test } from './harness';
-import { openDesk } from './supportDesk';
+import { openDesk } from './openDesk';
 
 const now = () => new Date().toISOString();
 
