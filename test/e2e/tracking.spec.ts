@@ -1,6 +1,8 @@
+import { distanceM } from '@pannier/domain';
+
 import { startCustomerWait } from '../../server/src/tracking';
 import { now, photoForm, samplePhoto } from '../server/harness';
-import { northOf, ping } from '../server/tracking/helpers';
+import { doorAt, northOf, ping } from '../server/tracking/helpers';
 import {
   backdate,
   DOOR,
@@ -8,6 +10,7 @@ import {
   expectAccessible,
   inMinutes,
   saveScreenshots,
+  START,
   STORE,
   test,
 } from './harness';
@@ -66,7 +69,7 @@ test('the page follows an order live, from the offer to its rating and erasure',
 
   await step(rider, order, 'picked_up');
   await expect(news).toHaveText(`Sam is on the way with your order from ${STORE.name}.`);
-  await ping(rider, northOf(STORE, 100));
+  await ping(rider, STORE);
   await expect(marker).toBeVisible();
   await expectFinished(page, 'on-the-way');
 
@@ -103,6 +106,35 @@ test('the page follows an order live, from the offer to its rating and erasure',
   await expect(heading(page)).toHaveText('This link has expired');
 });
 
+test('the road to the second door shows only once the rider has left the first', async ({
+  page,
+  world,
+}) => {
+  await world.server.app.directions.ready();
+  await withoutWebGl(page);
+  const rider = await world.rider();
+  const first = await world.orderAt('near_customer', rider, doorAt(START));
+  const second = await world.orderAt('picked_up', rider);
+  const road = async () =>
+    (await world.stranger.get(`/tracking/${second.trackingToken}/road`)).body.points;
+  await ping(rider, START);
+  await page.goto(linkOf(world, second));
+  await expect(page.getByText('Sam has another stop first')).toBeVisible();
+  await saveScreenshots(page, 'tracking-second');
+  expect(await road()).toEqual([]);
+
+  await rider.post('/proof', { orderId: first.id, pin: first.deliveryPin, at: now() });
+  expect(await road()).toEqual([]);
+
+  await ping(rider, STORE);
+  await expect(page.getByText('By bike · 1.6 km away')).toBeVisible();
+  await expect(page.getByText('another stop first')).toBeHidden();
+  await expect.poll(road).not.toEqual([]);
+  const points = await road();
+  expect(distanceM(points[0], STORE)).toBeLessThan(60);
+  expect(distanceM(points.at(-1), DOOR)).toBeLessThan(60);
+});
+
 test('status, ETA and PIN show after at most 100 kB, before the map loads', async ({
   page,
   world,
@@ -112,7 +144,7 @@ test('status, ETA and PIN show after at most 100 kB, before the map loads', asyn
   await ping(rider, STORE);
   const downloads = [];
   page.on('response', (response) => downloads.push(response.request().sizes()));
-  await page.route('**/static/MapCanvas*', () => undefined);
+  await page.route(/MapCanvas|road$/, () => undefined);
 
   await page.goto(linkOf(world, order), { waitUntil: 'commit' });
   await expect(heading(page)).toHaveText('Sam is on the way');
@@ -122,7 +154,7 @@ test('status, ETA and PIN show after at most 100 kB, before the map loads', asyn
     (sum, size) => sum + size.responseHeadersSize + size.responseBodySize,
     0,
   );
-  test.info().annotations.push({ type: 'bytes', description: String(bytes) });
+  console.log(`The tracking page shows after ${bytes} bytes, headers included.`);
   expect(bytes).toBeGreaterThan(10_000);
   expect(bytes).toBeLessThanOrEqual(100_000);
 });

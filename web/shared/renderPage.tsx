@@ -1,3 +1,4 @@
+// eslint-disable-next-line import/no-unresolved -- Made by plugins/designTokens.ts.
 import 'virtual:tokens.css';
 import './base.css';
 

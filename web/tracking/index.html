@@ -7,7 +7,7 @@
     <meta name="referrer" content="no-referrer" />
     <meta name="robots" content="noindex, nofollow" />
     <meta name="format-detection" content="telephone=no" />
-    <link rel="icon" href="../../assets/images/mark.png" />
+    <link rel="icon" href="../../assets/images/favicon.png" />
     <title>Your order · Pannier</title>
     <script type="module" src="./main.tsx"></script>
   </head>

@@ -26,6 +26,10 @@ const progressSchema = z.object({
 });
 export type TrackingProgress = z.infer<typeof progressSchema>;
 
+/** From the rider to the door. Empty unless the rider shows and this door is their next stop. */
+export const roadAheadSchema = z.object({ points: z.array(pointSchema) });
+export type RoadAhead = z.infer<typeof roadAheadSchema>;
+
 /** An order as the holder of its link may see it. */
 export const trackingSchema = progressSchema.extend({
   state: orderStateSchema,

@@ -1,9 +1,12 @@
 import {
+  distanceM,
   hasEnded,
   isActive,
   isOnBoard,
   maskAddress,
   mayShowPosition,
+  OFF_ROUTE_M,
+  type RoadAhead,
   type Tracking,
   type TrackingProgress,
 } from '@pannier/domain';
@@ -47,6 +50,14 @@ export function progressView(row: WhereaboutsRow, arrivals: Arrival[]): Tracking
     etaRange: { earliestAt: arrival.earliestAt, latestAt: arrival.latestAt },
     stopsFirst: isOnBoard(row.state) ? !arrival.isNext : arrival.afterAnotherCustomer,
   };
+}
+
+export function roadView(row: WhereaboutsRow, arrivals: Arrival[]): RoadAhead {
+  const { position } = progressView(row, arrivals);
+  const points = arrivals.find(({ orderId }) => orderId === row.id)?.pathAhead?.() ?? [];
+  // A road that starts anywhere else could start at the previous customer's door.
+  const startsAtRider = position && points[0] && distanceM(points[0], position) <= OFF_ROUTE_M;
+  return { points: startsAtRider ? points : [] };
 }
 
 export function customerView(row: TrackingRow, arrivals: Arrival[]): Tracking {

@@ -6,7 +6,7 @@ import { ApiError, notFound } from '../http';
 
 export const linkParamsSchema = z.object({ token: textSchema(100) });
 
-export interface LinkedOrder {
+interface LinkedOrder {
   id: string;
   /** Set while the order is active. */
   carrierId: string | null;

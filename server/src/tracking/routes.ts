@@ -1,15 +1,22 @@
-import { DONE, doneSchema, ratingSchema, trackingSchema } from '@pannier/domain';
+import { DONE, doneSchema, ratingSchema, roadAheadSchema, trackingSchema } from '@pannier/domain';
 
 import { type App, notFound, writeOnce } from '../http';
-import { customerView } from './customerView';
+import type { Arrival } from '../routing';
+import { customerView, roadView } from './customerView';
 import { followLink, linkParamsSchema as params } from './links';
 import { rateDelivery } from './ratings';
-import { readTrackingRow } from './rows';
+import { readTrackingRow, type TrackingRow } from './rows';
 
 const config = { access: 'public' } as const;
 
 export function registerTrackingRoutes(app: App): void {
-  const { db } = app;
+  const { db, directions } = app;
+
+  async function lookAt(token: string): Promise<[TrackingRow, Arrival[]]> {
+    const { id, carrierId } = await followLink(db, token);
+    const arrivals = carrierId ? await directions.arrivalsOf(carrierId) : [];
+    return [await readTrackingRow(db, id), arrivals];
+  }
 
   app.get(
     '/tracking/:token',
@@ -17,11 +24,20 @@ export function registerTrackingRoutes(app: App): void {
       config,
       schema: { summary: 'An order, for its customer', params, response: { 200: trackingSchema } },
     },
-    async (request) => {
-      const { id, carrierId } = await followLink(db, request.params.token);
-      const arrivals = carrierId ? await app.directions.arrivalsOf(carrierId) : [];
-      return customerView(await readTrackingRow(db, id), arrivals);
+    async (request) => customerView(...(await lookAt(request.params.token))),
+  );
+
+  app.get(
+    '/tracking/:token/road',
+    {
+      config,
+      schema: {
+        summary: "The rider's way to the door",
+        params,
+        response: { 200: roadAheadSchema },
+      },
     },
+    async (request) => roadView(...(await lookAt(request.params.token))),
   );
 
   app.get(

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../shared';
 import { SceneMap } from '../../shared/map';
+import { useRoadAhead } from '../useRoadAhead';
 import { riderName } from '../wording';
 import styles from './OrderMap.module.css';
 
@@ -15,6 +16,7 @@ export interface OrderMapProps {
 export function OrderMap({ tracking, places: { store, door } }: OrderMapProps): ReactElement {
   const [following, setFollowing] = useState(true);
   const { position, heading } = tracking;
+  const lines = useRoadAhead(position);
 
   const markers: MapMarker[] = [
     { id: 'door', kind: 'customer', position: door, label: 'Your door' },
@@ -29,7 +31,7 @@ export function OrderMap({ tracking, places: { store, door } }: OrderMapProps): 
       : { id: 'store', kind: 'store', position: store, label: tracking.storeName },
   ];
   const camera: MapCamera = following
-    ? { mode: 'fit', points: [position ?? store, door] }
+    ? { mode: 'fit', points: [position ?? store, door, ...lines.flatMap((line) => line.points)] }
     : { mode: 'free' };
 
   return (
@@ -37,6 +39,7 @@ export function OrderMap({ tracking, places: { store, door } }: OrderMapProps): 
       <SceneMap
         label="Map of your delivery"
         camera={camera}
+        lines={lines}
         markers={markers}
         onGesture={() => setFollowing(false)}
       />

@@ -1,0 +1,35 @@
+import {
+  followRoute,
+  type MapLine,
+  type Point,
+  type RoadAhead,
+  RouteLine,
+  SECOND_MS,
+} from '@pannier/domain';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { request } from '../shared';
+import { TRACKING_PATH } from './link';
+
+const ASK_OFF_ROUTE_MS = 10 * SECOND_MS;
+const ASK_ON_ROUTE_MS = 60 * SECOND_MS;
+
+function remainder(road: RoadAhead | undefined, position: Point | null): MapLine[] {
+  if (!position || !road?.points.length) return [];
+  const line = new RouteLine(road.points);
+  const { alongM, onRoute } = followRoute(line, position);
+  return onRoute ? [{ id: 'road', kind: 'route', points: line.slice(alongM) }] : [];
+}
+
+/** The line from the rider to the door. It shortens here, so a ping costs no request. */
+export function useRoadAhead(position: Point | null): MapLine[] {
+  const { data } = useQuery({
+    queryKey: ['road'],
+    queryFn: () => request<RoadAhead>(`${TRACKING_PATH}/road`),
+    enabled: position !== null,
+    refetchInterval: ({ state }) =>
+      remainder(state.data, position).length > 0 ? ASK_ON_ROUTE_MS : ASK_OFF_ROUTE_MS,
+  });
+  return useMemo(() => remainder(data, position), [data, position]);
+}
