@@ -51,7 +51,7 @@ test('acceptance 9: Emergency on Navigation opens the dialler and shows in the c
   await expect(desk).toHaveTitle('Support · Pannier');
   await expect(page.getByText('An agent has seen your alert.')).toBeVisible();
   await page.getByRole('button', { name: "I'm safe" }).click();
-  await expect(desk.getByRole('main').getByText('Says safe')).toBeVisible();
+  await expect(desk.getByRole('region', { name: 'Ticket' }).getByText('Says safe')).toBeVisible();
 });
 
 test('acceptance 9: offline, the dialler opens at once and the alert follows on reconnection', async ({

@@ -5,7 +5,7 @@ import { MAX_NOTE_LENGTH, pinSchema } from '../orders';
 import { MAX_MESSAGE_LENGTH } from './ticket';
 
 /** In minor units, either way. It catches a slipped finger, not a judgement. */
-export const MAX_ADJUSTMENT = 1_000_000;
+const MAX_ADJUSTMENT = 1_000_000;
 
 const reason = textSchema(MAX_NOTE_LENGTH).min(1, 'Give a reason.');
 const onOrderSchema = z.object({ orderId: idSchema, reason });

@@ -6,7 +6,7 @@ import { orderSchema, orderStateSchema, timelineEntrySchema } from '../orders';
 import { agentActionKindSchema } from './actions';
 import { inboxTicketSchema } from './inbox';
 
-export const sightingSchema = pointSchema.extend({ at: instantSchema });
+const sightingSchema = pointSchema.extend({ at: instantSchema });
 export type Sighting = z.infer<typeof sightingSchema>;
 
 const evidenceSchema = z.object({
@@ -16,7 +16,7 @@ const evidenceSchema = z.object({
 });
 
 /** An order as agents see it. The PIN stays with the customer, who must read it out. */
-export const caseOrderSchema = orderSchema
+const caseOrderSchema = orderSchema
   .pick({
     id: true,
     platformRef: true,
@@ -50,7 +50,7 @@ export const caseOrderSchema = orderSchema
   });
 export type CaseOrder = z.infer<typeof caseOrderSchema>;
 
-export const auditEntrySchema = z.object({
+const auditEntrySchema = z.object({
   id: z.number(),
   kind: agentActionKindSchema,
   agentName: z.string(),

@@ -9,8 +9,7 @@ export const MAX_QUEUE_COUNT = 100;
 export const MAX_SEARCH_LENGTH = 100;
 
 /** Whom a ticket waits for, if anyone. */
-export const ticketQueueSchema = z.enum(['agent', 'rider', 'closed']);
-export type TicketQueue = z.infer<typeof ticketQueueSchema>;
+const ticketQueueSchema = z.enum(['agent', 'rider', 'closed']);
 
 /** A ticket as agents see it. */
 export const inboxTicketSchema = ticketSchema.extend({

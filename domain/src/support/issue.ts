@@ -8,7 +8,7 @@ export const CUSTOMER_WAIT_MIN = 7;
 
 const MAX_ITEMS = 500;
 
-export const issueKindSchema = z.enum(['running_late', 'store_problem', 'customer_unreachable']);
+const issueKindSchema = z.enum(['running_late', 'store_problem', 'customer_unreachable']);
 export type IssueKind = z.infer<typeof issueKindSchema>;
 
 export const ISSUE_LABELS: Record<IssueKind, string> = {

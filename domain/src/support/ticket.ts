@@ -21,16 +21,15 @@ export const CATEGORY_LABELS: Record<TicketCategory, string> = {
 };
 
 /** `open` until someone adds to the first message; from then on it follows who spoke last. */
-export const ticketStateSchema = z.enum(['open', 'waiting_agent', 'waiting_rider', 'closed']);
+const ticketStateSchema = z.enum(['open', 'waiting_agent', 'waiting_rider', 'closed']);
 export type TicketState = z.infer<typeof ticketStateSchema>;
 
-export const alertStatusSchema = z.object({
+const alertStatusSchema = z.object({
   /** The rider's latest tap. */
   raisedAt: instantSchema,
   acknowledgedAt: instantSchema.nullable(),
   safeAt: instantSchema.nullable(),
 });
-export type AlertStatus = z.infer<typeof alertStatusSchema>;
 
 export const ticketSchema = z.object({
   id: idSchema,

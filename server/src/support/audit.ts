@@ -5,7 +5,7 @@ import type { HeldTicket } from './tickets';
 
 const MAX_TRAIL_LENGTH = 500;
 
-export interface AuditedAction {
+interface AuditedAction {
   kind: AgentActionKind;
   orderId?: string | null | undefined;
   amount?: number;

@@ -20,7 +20,7 @@ export function OpenAlertBanner({
   const saidSafe = useAppSelector(selectIsSafeWaiting);
   if (!alert || alert.safeAt || saidSafe || state === 'closed') return null;
   return (
-    <View className="px-gutter pt-3">
+    <View className="px-gutter py-2">
       <Banner
         tone="danger"
         title={alert.acknowledgedAt ? 'An agent has seen your alert' : 'Your alert is open'}

@@ -28,22 +28,28 @@ export function IssueSheet({ order, visible, onClose }: IssueSheetProps): ReactE
   const { control, formState, handleSubmit, getValues, reset, setError } = useIssueForm();
   const topic = useWatch({ control, name: 'topic' });
   const [reasonToConfirm, setReasonToConfirm] = useState<string>();
-  const showsWait = useWaitEndsAt(order) !== undefined && topic === 'customer_unreachable';
+  const isWaiting = useWaitEndsAt(order) !== undefined;
+  const showsWait = isWaiting && topic === 'customer_unreachable';
   const formTopic = showsWait ? null : topic;
 
   const choose = (next: Topic | null, details = getValues('details')): void =>
     reset({ topic: next, reason: '', details });
+
+  const close = (): void => {
+    if (showsWait) choose(null);
+    onClose();
+  };
 
   const submit = handleSubmit(async (fields) => {
     if (!topic) return;
     if (topic === 'cannot_continue') return setReasonToConfirm(noteOf(fields));
     try {
       await dispatch(reportIssue(order.id, { kind: topic, note: noteOf(fields) }));
+      // The sheet stays open on a wait, to show its countdown.
+      if (topic === 'customer_unreachable') return choose(topic, '');
       onClose();
       choose(null, '');
-      toast(
-        topic === 'customer_unreachable' ? 'The wait has started.' : 'Support has your report.',
-      );
+      toast('Support has your report.');
     } catch (error) {
       setError('root', { message: describeError(error) });
     }
@@ -75,8 +81,14 @@ export function IssueSheet({ order, visible, onClose }: IssueSheetProps): ReactE
     <Sheet
       visible={visible}
       title={topic ? TOPICS[topic].title : 'Report issue'}
-      onClose={onClose}
-      footer={footer}
+      onClose={close}
+      footer={
+        showsWait ? (
+          <Button label="Back to the order" variant="secondary" onPress={close} />
+        ) : (
+          footer
+        )
+      }
     >
       {!topic && <TopicList order={order} onChoose={choose} />}
       {formTopic && <ReasonFields topic={formTopic} control={control} />}

@@ -50,7 +50,7 @@ export function MessageList({ ticket, lines }: MessageListProps): ReactElement {
                 {ticket.subject}
               </Text>
               <Text variant="detail" color="muted" className="text-center">
-                {[`Ticket ${ticket.number}`, ticket.storeName].filter(Boolean).join(' · ')}
+                {ticket.storeName}
               </Text>
             </View>
           )

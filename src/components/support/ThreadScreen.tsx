@@ -22,10 +22,14 @@ export function ThreadScreen({ ticketId }: ThreadScreenProps): ReactElement {
   useSyncTicketsQuery({}, { skip: ticket !== undefined, refetchOnMountOrArgChange: true });
   return (
     <Screen
-      title="Support"
+      title={ticket ? `Ticket ${ticket.number}` : 'Ticket'}
       subtitle={ticket && STATE_BADGES[ticket.state].label}
       scroll={false}
-      footer={<MessageField ticketId={ticketId} isClosed={ticket?.state === 'closed'} />}
+      footer={
+        (ticket ?? thread.data) && (
+          <MessageField ticketId={ticketId} isClosed={ticket?.state === 'closed'} />
+        )
+      }
     >
       {ticket && <OpenAlertBanner ticket={ticket} />}
       <QueryView padded query={thread}>

@@ -11,6 +11,23 @@ function withDesk(rider = {}) {
 }
 
 describe('Emergency', () => {
+  const TABS = ['/', '/history', '/earnings', '/support', '/profile'];
+  const OTHERS = [
+    '/support/new',
+    '/orders/ID',
+    '/orders/ID/navigation',
+    '/orders/ID/proof',
+    '/orders/gone',
+  ];
+
+  test.each([...TABS, ...OTHERS])('is one tap from %s', async (path) => {
+    const { rig, phone, server } = withDesk();
+    await openApp({ rig, at: path.replace('ID', server.orderAt('near_customer').id) });
+    press('Emergency');
+    await pass();
+    expect([phone.dialled, server.calls('POST /emergency').length]).toEqual([['112'], 1]);
+  });
+
   test('dials in the tap itself, and claims an alert only once the server has answered', async () => {
     const { rig, phone } = withDesk();
     await openApp({ rig });

@@ -40,6 +40,19 @@ describe('opening a ticket', () => {
   });
 });
 
+test('the list of news leaves out old tickets, unless they are unread', async () => {
+  const { rider, ticket: unread } = await newThread();
+  await askSupport(rider);
+  await say(agent, unread, 'Any luck?');
+  await world.db.run(
+    `UPDATE support_tickets SET last_message_at = now() - interval '2 days' WHERE rider_id = $1`,
+    [rider.id],
+  );
+  const fresh = await askSupport(rider);
+  const { tickets } = (await rider.get('/tickets?only=news')).body;
+  expect(tickets).toMatchObject([{ id: fresh.id }, { id: unread.id }]);
+});
+
 describe('a thread', () => {
   test("follows who spoke last, and a rider's reply reopens it", async () => {
     const { rider, ticket } = await newThread();

@@ -9,7 +9,7 @@
   grid-template: minmax(0, 1fr) / 21.5rem minmax(0, 1fr);
 }
 
-.panes > main {
+.panes > section {
   display: flex;
   flex-direction: column;
   border-left: 1px solid var(--color-line);
@@ -88,12 +88,12 @@
     grid-template-columns: minmax(0, 1fr);
   }
 
-  .panes > main {
+  .panes > section {
     border: 0;
   }
 
   .panes[data-open='true'] > nav,
-  .panes[data-open='false'] > main,
+  .panes[data-open='false'] > section,
   .tools > :not(:last-child) {
     display: none;
   }

@@ -44,13 +44,13 @@ export function Desk({ agent }: DeskProps): ReactElement {
           <AlarmBar key={sounding[0].id} ticket={sounding[0]} others={sounding.length - 1} />
         )}
       </header>
-      <div className={styles.panes} data-open={Boolean(openTicketId)}>
+      <main className={styles.panes} data-open={Boolean(openTicketId)}>
         <InboxPane
           emergencies={emergencies}
           openTicketId={openTicketId}
           agentId={agent.accountId}
         />
-        <main>
+        <section aria-label="Ticket">
           {openTicketId ? (
             <TicketPane key={openTicketId} ticketId={openTicketId} agentId={agent.accountId} />
           ) : (
@@ -64,8 +64,8 @@ export function Desk({ agent }: DeskProps): ReactElement {
               </p>
             </Notice>
           )}
-        </main>
-      </div>
+        </section>
+      </main>
     </div>
   );
 }

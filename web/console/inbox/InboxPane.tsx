@@ -72,7 +72,13 @@ export function InboxPane({ emergencies, openTicketId, agentId }: InboxPaneProps
               message="Try other words or fewer filters."
             />
           ) : (
-            <Notice icon={checkmarkDoneOutline} tone="success" title={QUEUES[filter.queue].empty} />
+            emergencies.length === 0 && (
+              <Notice
+                icon={checkmarkDoneOutline}
+                tone="success"
+                title={QUEUES[filter.queue].empty}
+              />
+            )
           ))}
         {inbox.hasNextPage && (
           <Button

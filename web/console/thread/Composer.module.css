@@ -29,3 +29,9 @@
 .send {
   margin-left: auto;
 }
+
+@container (width < 23rem) {
+  .composer select {
+    display: none;
+  }
+}

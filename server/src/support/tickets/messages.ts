@@ -10,7 +10,7 @@ import { wordsOf } from './words';
 // Keeps a very long thread's row small. Its later messages are stored, but not searched.
 const MAX_WORDS_PER_TICKET = 3000;
 
-export interface Utterance {
+interface Utterance {
   author: Message['author'];
   text: string;
   /** The same one again adds nothing. */

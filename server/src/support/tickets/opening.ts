@@ -4,7 +4,7 @@ import type { Sql } from '../../database';
 import { HELD_TICKET_COLUMNS, type HeldTicket } from './queries';
 import { wordsOf } from './words';
 
-export interface TicketOpening {
+interface TicketOpening {
   riderId: string;
   orderId?: string | null | undefined;
   payoutId?: string;
