@@ -5,6 +5,7 @@ import { openDatabase } from '../../server/src/database';
 import { demoDatabaseName, prepareDatabase } from '../database/demoDatabase';
 import { findPostgres } from '../database/postgres';
 import { startDispatcher } from '../demo/dispatcher';
+import { Fleet } from '../demo/fleet';
 import { seedDemo } from '../demo/seed';
 import { Inbox } from '../gateways/inbox';
 import { startMailServer } from '../gateways/mailServer';
@@ -51,7 +52,9 @@ export async function startDemo(
   const { workbenchUrl, serverUrl, metroUrl } = addresses;
   const payouts = createPayoutProvider({ answerAfterMs: PAYOUT_ANSWER_MS });
   const secret = `whsec_${randomBytes(24).toString('base64')}`;
-  const bench = { db, serverUrl, places, inbox, dispatcher, payouts };
+  const fleet = new Fleet({ db, serverUrl, places });
+  onStop(() => fleet.setRiding(false));
+  const bench = { db, serverUrl, places, inbox, dispatcher, fleet, payouts };
   const workbench = await buildWorkbench(bench, { metroUrl, secret });
   await workbench.listen({ host: LOOPBACK, port: Number(new URL(workbenchUrl).port) });
   onStop(() => workbench.close());
@@ -64,6 +67,7 @@ export async function startDemo(
   });
   onStop(startServer({ addresses, databaseUrl, mapFile, gateways }));
   await step('Starting the server', () => firstReply(`${serverUrl}/health/ready`));
+  fleet.setRiding(true);
   await step('Bundling the app, which is slow only the first time', () => bundleApp(metroUrl));
   return addresses;
 }

@@ -72,6 +72,10 @@ export const commands = {
 
   clearTraffic: command({}, ({ db }) => clearTraffic(db)),
 
+  setFleet: command({ riding: z.boolean() }, async ({ fleet }, { riding }) =>
+    fleet.setRiding(riding),
+  ),
+
   credit: command(
     { riderId: idSchema, type: z.enum(['tip', 'bonus']), amount: z.int32().positive() },
     ({ db }, { riderId, type, amount }) =>

@@ -21,6 +21,7 @@ export interface Snapshot extends Rows {
   /** Where a handset is before it has been moved. */
   home: Point;
   dispatcherPaused: boolean;
+  fleetRiding: boolean;
   payoutMode: ProviderMode;
   riders: Login[];
   inbox: InboxEntry[];
@@ -34,6 +35,7 @@ export async function takeSnapshot(bench: Bench, token: string | null): Promise<
     serverUrl: bench.serverUrl,
     home: places.zone.center,
     dispatcherPaused: bench.dispatcher.paused,
+    fleetRiding: bench.fleet.riding,
     payoutMode: bench.payouts.mode,
     inbox: bench.inbox.entries,
     riders: await db.rows(

@@ -21,6 +21,9 @@ export function runDev(args: string[], environment = {}) {
     }
   }
 
+  // Being detached, it would outlive a test run that is cut short.
+  process.once('exit', () => signalAll('SIGKILL'));
+
   const exitCode = once(npm, 'close').then(([code]) => code);
   return {
     exitCode,

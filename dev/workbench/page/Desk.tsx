@@ -10,7 +10,7 @@ import { RowsPanel } from './watch/RowsPanel';
 export function Desk(): ReactElement {
   const ride = useRide();
   return (
-    <main className="desk">
+    <main className="desk" aria-label="Workbench">
       <div className="column">
         <Guide ride={ride} />
         <Controls ride={ride} />
