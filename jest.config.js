@@ -14,7 +14,7 @@ function onPlatform(platform) {
     preset,
     roots: ['<rootDir>/test/app'],
     resolver: 'react-native-worklets/jest/resolver',
-    fakeTimers: { enableGlobally: true },
+    fakeTimers: { enableGlobally: true, doNotFake: ['queueMicrotask'] },
     transformIgnorePatterns: [
       packages.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
       ...others,

@@ -25,7 +25,7 @@ export function SyncLine(): ReactElement {
           role="button"
           aria-live="polite"
           onPress={() => setOpen(true)}
-          className="min-h-target flex-row items-center gap-3 rounded-card bg-fill px-3 py-2 active:opacity-60"
+          className="min-h-target flex-row items-center gap-2 rounded-card bg-fill px-3 py-2 active:opacity-60"
         >
           <Icon
             name={reachable ? 'cloud-upload-outline' : 'cloud-offline-outline'}

@@ -13,11 +13,11 @@ import {
 function messageOf({ reason, refused, forSupport }: Notice, waiting: QueueEntry[]): string {
   const labels = Object.values(refused);
   if (labels.length === 0) return reason;
-  const told = `${reason} Not recorded: ${labels.join(', ')}.`;
+  const told = `${reason}\nNot recorded: ${labels.join(', ')}.`;
   if (!forSupport) return told;
   return waiting.some(({ id }) => id in refused)
-    ? `${told} Your work stays on this phone until support has it.`
-    : `${told} Support has a copy of your work.`;
+    ? `${told}\nYour work stays on this phone until support has it.`
+    : `${told}\nSupport has a copy of your work.`;
 }
 
 /** What the server refused or took away, and why. Each stays until the rider dismisses it. */

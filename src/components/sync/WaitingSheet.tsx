@@ -57,7 +57,7 @@ export function WaitingSheet({ onClose }: WaitingSheetProps): ReactElement {
               key={id}
               icon={refusedAs ? 'help-buoy-outline' : 'time-outline'}
               title={refusedAs ? `For support: ${label}` : (label ?? '')}
-              detail={[subject, dayAndClock(queuedAtMs)].filter(Boolean).join(' · ')}
+              detail={[dayAndClock(queuedAtMs), subject].filter(Boolean).join(' · ')}
             />
           ))}
           {pingCount > 0 && (

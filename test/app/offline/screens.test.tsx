@@ -34,7 +34,7 @@ test('a quiet line counts the waiting work, opens its list, and goes once all is
   await press('Picked up');
   await press('Arrived at customer');
   await press('Saved. 2 updates waiting to send');
-  expect(screen.getAllByText(/^Marché Rivoli · /)).toHaveLength(2);
+  expect(screen.getAllByText(/ · Marché Rivoli$/)).toHaveLength(2);
 
   phone.signal.connected = true;
   await press('Try now');

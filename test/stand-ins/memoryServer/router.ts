@@ -30,7 +30,7 @@ function bodyOf(data: unknown) {
 
 export function createRouter(admit: (call: Call) => void) {
   const routes: { pattern: RegExp; handler: (call: Call) => unknown }[] = [];
-  const firstReplies = new Map<string, unknown>();
+  const firstReplies = new Map<string, Promise<unknown>>();
   const calls: Call[] = [];
 
   async function answer(call: Call) {
@@ -39,9 +39,10 @@ export function createRouter(admit: (call: Call) => void) {
     const route = routes.find(({ pattern }) => pattern.test(line));
     if (!route) throw new Refusal(404, 'not_found', 'This page could not be found.');
     const key = `${line} ${call.idempotencyKey}`;
-    const reply =
-      firstReplies.get(key) ??
-      (await route.handler({ ...call, params: { ...route.pattern.exec(line)?.groups } }));
+    const handle = async () =>
+      route.handler({ ...call, params: { ...route.pattern.exec(line)?.groups } });
+    // A repeat waits for the first try, and runs only if that one was refused.
+    const reply = firstReplies.get(key)?.catch(handle) ?? handle();
     if (call.idempotencyKey) firstReplies.set(key, reply);
     return reply;
   }
