@@ -41,6 +41,10 @@ export const ROUTE_TABLE: Record<string, RouteEntry> = {
   'GET /console': { gives: anyone() },
   'GET /console/': { gives: anyone() },
   'GET /static/:name': { gives: anyone(), url: '/static/page.js' },
+  'GET /health/live': { gives: anyone() },
+  'GET /health/ready': { gives: anyone() },
+  'GET /openapi.json': { gives: anyone() },
+  'GET /metrics': { gives: anyone(404) },
   'GET /operator': { gives: anyone() },
   'GET /tiles/base-map': { gives: anyone() },
   'GET /tiles/:version/:z/:x/:y': { gives: anyone(404), url: '/tiles/0123456789abcdef/14/1/1' },
@@ -96,6 +100,7 @@ export const ROUTE_TABLE: Record<string, RouteEntry> = {
   'GET /plan': { gives: riders(), state: 'accepted', url: '/plan?from=48.85,2.35' },
 
   'GET /tracking/:token': { gives: ITS_CUSTOMER },
+  'GET /tracking/:token/road': { gives: ITS_CUSTOMER },
   'GET /tracking/:token/photo': { gives: ITS_CUSTOMER },
   'POST /tracking/:token/rating': { gives: ITS_CUSTOMER, body: () => ({ stars: 5 }) },
   'POST /tracking/:token/erasure': { gives: ITS_CUSTOMER },
