@@ -21,6 +21,8 @@ function command<Shape extends z.ZodRawShape, Output>(
   return (bench, input) => run(bench, schema.parse(input));
 }
 
+const amountSchema = z.int('Give an amount above zero, and a believable one.').min(1).max(1e8);
+
 /** All that the workbench's page can ask for. The page takes its types from here. */
 export const commands = {
   snapshot: command({ token: z.string().nullable() }, (bench, { token }) =>
@@ -49,10 +51,13 @@ export const commands = {
     {
       riderId: idSchema.nullable(),
       near: pointSchema,
-      dueInMinutes: z.int().min(-60).max(1440),
+      dueInMinutes: z
+        .int('Give the due time in whole minutes, from -60 to 1440.')
+        .min(-60)
+        .max(1440),
       urgent: z.boolean(),
       chilled: z.boolean(),
-      pay: z.int32().min(0),
+      pay: amountSchema,
     },
     ({ db, places }, order) => dispatchOrder(db, places, { ...order, series: 'HAND' }),
   ),
@@ -77,7 +82,7 @@ export const commands = {
   ),
 
   credit: command(
-    { riderId: idSchema, type: z.enum(['tip', 'bonus']), amount: z.int32().positive() },
+    { riderId: idSchema, type: z.enum(['tip', 'bonus']), amount: amountSchema },
     ({ db }, { riderId, type, amount }) =>
       db.run(
         `INSERT INTO transactions (platform_ref, rider_id, type, amount, order_id)

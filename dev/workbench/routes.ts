@@ -9,7 +9,7 @@ import { type Command, commands } from './commands';
 /** The workbench's page and its commands. */
 export async function workbenchRoutes(front: FastifyInstance, bench: Bench): Promise<void> {
   front.setErrorHandler((error: Error, _request, reply) =>
-    reply.code(400).send(error instanceof z.ZodError ? z.prettifyError(error) : error.message),
+    reply.code(400).send(error instanceof z.ZodError ? error.issues[0]?.message : error.message),
   );
   for (const [name, run] of Object.entries<Command<never, unknown>>(commands)) {
     front.post(`/commands/${name}`, async ({ body }) => ({

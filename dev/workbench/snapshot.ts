@@ -1,4 +1,4 @@
-import type { Point, Rider, Zone } from '@pannier/domain';
+import type { Rider, Zone } from '@pannier/domain';
 
 import { fingerprint } from '../../server/src/hashing';
 import { WORKBENCH_RIDERS } from '../demo/riders';
@@ -18,8 +18,6 @@ export interface Login extends Pick<Rider, 'id' | 'displayName' | 'status' | 've
 export interface Snapshot extends Rows {
   zone: Zone;
   serverUrl: string;
-  /** Where a handset is before it has been moved. */
-  home: Point;
   dispatcherPaused: boolean;
   fleetRiding: boolean;
   payoutMode: ProviderMode;
@@ -33,7 +31,6 @@ export async function takeSnapshot(bench: Bench, token: string | null): Promise<
     ...(await readRows(db)),
     zone: places.zone,
     serverUrl: bench.serverUrl,
-    home: places.zone.center,
     dispatcherPaused: bench.dispatcher.paused,
     fleetRiding: bench.fleet.riding,
     payoutMode: bench.payouts.mode,

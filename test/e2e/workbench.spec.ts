@@ -42,7 +42,12 @@ test('npm run dev carries a first delivery through its workbench', async ({
   const tap = (name: string | RegExp) => app.getByRole('button', { name, exact: true }).click();
   const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
   const copy = async (digits: number) =>
-    (await page.getByRole('button', { name: RegExp(`Copy \\d{${digits}}$`) }).innerText()).trim();
+    (
+      await page
+        .getByRole('button', { name: RegExp(`Copy \\d{${digits}}$`) })
+        .first()
+        .innerText()
+    ).trim();
   const inbox = page.getByRole('region', { name: 'Inbox' });
 
   await page.goto(workbenchUrl);

@@ -19,6 +19,14 @@ export async function restartApp(): Promise<void> {
 export async function swapHandset(state: Partial<HandsetState> = {}): Promise<void> {
   const kept = { position: handset.get('position'), ...state };
   await load('about:blank');
+  // Left online, the last rider would go on getting offers.
+  const token = handset.get('token');
+  if (token) {
+    await fetch('/api/auth/logout', {
+      method: 'POST',
+      headers: { authorization: `Bearer ${token}` },
+    });
+  }
   handset.replace(kept);
   await restartApp();
 }

@@ -1,4 +1,4 @@
-import { isActive } from '@pannier/domain';
+import { isActive, type Point } from '@pannier/domain';
 import { createContext, use } from 'react';
 
 import type { OrderRow } from '../rows';
@@ -7,6 +7,8 @@ import type { Login, Snapshot } from '../snapshot';
 export const SnapshotContext = createContext<Snapshot | null>(null);
 
 export interface Scene extends Snapshot {
+  /** Where a handset is before it has been moved. */
+  home: Point;
   /** Who is signed in on the handset. */
   rider: Login | undefined;
   /** That rider's order in hand, or else their latest. */
@@ -20,5 +22,5 @@ export function useScene(): Scene {
   const own = snapshot.orders.filter(({ riderId }) => riderId === rider?.id);
   const order =
     own.find(({ state }) => isActive(state)) ?? own.find(({ state }) => state !== 'offered');
-  return { ...snapshot, rider, order };
+  return { ...snapshot, home: snapshot.zone.center, rider, order };
 }

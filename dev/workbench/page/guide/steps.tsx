@@ -1,4 +1,4 @@
-import { type OrderState } from '@pannier/domain';
+import { CODE_LIFE_S, type OrderState, SECOND_MS } from '@pannier/domain';
 import type { ReactNode } from 'react';
 
 import { DEMO_AGENT, DEMO_PASSWORD } from '../../../demo/logins';
@@ -6,6 +6,7 @@ import { RideButton } from '../controls/RideButton';
 import type { Scene } from '../scene';
 import { Copyable, LinkButton } from '../ui';
 import type { Ride } from '../useRide';
+import { signInCodeIn } from '../watch/messages';
 
 export interface GuideStep {
   title: string;
@@ -24,8 +25,10 @@ export function currentStep({ rider, order }: Scene): number {
   return rider ? ((order && STEP_AT[order.state]) ?? 1) : 0;
 }
 
-export function guideSteps({ riders, order, serverUrl }: Scene, ride: Ride): GuideStep[] {
+export function guideSteps({ riders, order, serverUrl, inbox }: Scene, ride: Ride): GuideStep[] {
   const [login] = riders;
+  const sent = inbox.find(({ to }) => to === login?.email || to === login?.phone);
+  const code = sent && Date.now() - sent.atMs < CODE_LIFE_S * SECOND_MS && signInCodeIn(sent.text);
   return [
     {
       title: 'Sign in on the phone',
@@ -33,7 +36,13 @@ export function guideSteps({ riders, order, serverUrl }: Scene, ride: Ride): Gui
         <p>
           Use <Copyable text={login.email} /> with the password <Copyable text={DEMO_PASSWORD} />
           <br />
-          The six-digit code arrives in the inbox.
+          {code ? (
+            <>
+              The latest code in the inbox is <Copyable text={code} />
+            </>
+          ) : (
+            'The six-digit code arrives in the inbox.'
+          )}
         </p>
       ) : (
         <p>Make a fresh rider under People, below.</p>

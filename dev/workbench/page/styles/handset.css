@@ -1,11 +1,12 @@
 .handset {
   --bezel: 9px;
+  --screen-width: 390px;
 
   position: relative;
   display: flex;
   flex-direction: column;
   justify-self: center;
-  width: min(390px + 2 * var(--bezel), 100%);
+  width: min(var(--screen-width) + 2 * var(--bezel), 100%);
   height: clamp(560px, 100dvh - 76px, 844px + 2 * var(--bezel));
   overflow: hidden;
   border: var(--bezel) solid light-dark(var(--color-ink), var(--color-line));
@@ -18,11 +19,16 @@
     border: 0;
   }
 
+  /* A low window gets a small phone, not a squat one. */
+  @media (height < 780px) {
+    --screen-width: 360px;
+  }
+
   @media (width >= 840px) {
     position: sticky;
     top: var(--gutter);
     grid-area: 1 / 2 / span 2;
-    width: calc(390px + 2 * var(--bezel));
+    width: calc(var(--screen-width) + 2 * var(--bezel));
   }
 
   @media (width >= 1240px) {

@@ -1,3 +1,4 @@
+import { APP_SCHEME } from '@pannier/domain';
 import {
   callOutline,
   chatbubbleOutline,
@@ -37,6 +38,10 @@ const DONE: Record<Exclude<Effect['kind'], 'spoken'>, [icon: string, heading: st
   rang: [notificationsOutline, 'The phone rang'],
 };
 
+export function signInCodeIn(text: string): string | undefined {
+  return /^\d{6}/.exec(text)?.[0];
+}
+
 /** What the server sent and what the handset did, newest first. */
 export function listMessages({ inbox, riders, orders }: Scene, effects: Effect[]): Message[] {
   const names = new Map([
@@ -47,11 +52,12 @@ export function listMessages({ inbox, riders, orders }: Scene, effects: Effect[]
   const sent = inbox.map(({ id, kind, to, title, text, tag, url, atMs }): Message => {
     const [icon, heading] = SENT[kind];
     const [link = ''] = /http\S+/.exec(text) ?? [];
-    const [code] = /^\d{6}/.exec(text) ?? [];
+    const code = signInCodeIn(text);
+    const stranger = url?.startsWith(APP_SCHEME) ? 'a rider' : 'a customer';
     return {
       key: kind + id,
       icon,
-      heading: `${heading} ${kind === 'push' ? (names.get(to) ?? 'a customer') : to}`,
+      heading: `${heading} ${kind === 'push' ? (names.get(to) ?? stranger) : to}`,
       text: code ? 'Sign-in code' : [title, text.replace(link, '')].filter(Boolean).join(' · '),
       url: url ?? link,
       tag,
