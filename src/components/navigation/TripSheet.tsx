@@ -34,6 +34,11 @@ export function TripSheet({ visible, onClose, order, stop, words }: TripSheetPro
     if (orderId !== order.id) router.replace(`/orders/${orderId}/navigation`);
   };
 
+  const showOrder = (): void => {
+    onClose();
+    router.dismissTo(`/orders/${order.id}`);
+  };
+
   return (
     <Sheet visible={visible} title={words.task} onClose={onClose}>
       {words.address ? <Text selectable>{words.address}</Text> : null}
@@ -41,6 +46,12 @@ export function TripSheet({ visible, onClose, order, stop, words }: TripSheetPro
         <Banner tone="neutral" icon="chatbox-ellipses-outline" message={words.notes} />
       ) : null}
       <StopPlan onOpen={goToOrder} />
+      <Button
+        variant="secondary"
+        icon="receipt-outline"
+        label="Order details"
+        onPress={showOrder}
+      />
       <CallCustomerButton order={order} />
       <Button
         variant="secondary"

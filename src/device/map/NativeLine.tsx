@@ -4,7 +4,7 @@ import { PixelRatio, Platform } from 'react-native';
 import { Polyline } from 'react-native-maps';
 
 import type { Scheme } from '@/src/design-system';
-import { LINE_EDGE_WIDTH, lineLooks } from '@/src/design-system/mapLook';
+import { LINE_EDGE_WIDTH, LINE_KINDS, lineLooks } from '@/src/design-system/mapLook';
 
 import { toLatLng } from './coordinates';
 
@@ -24,6 +24,8 @@ export function NativeLine({ line, scheme, onSelect }: NativeLineProps): ReactEl
   const coordinates = useMemo(() => line.points.map(toLatLng), [line.points]);
   const { width, colors, dashed } = lineLooks[line.kind];
   const [core, edge] = colors[scheme];
+  // Android stacks lines by this. React Native also sorts children by it, so it is above any marker's.
+  const zIndex = 2 * (LINE_KINDS.indexOf(line.kind) + 1);
   if (dashed) {
     return (
       <Polyline
@@ -31,6 +33,7 @@ export function NativeLine({ line, scheme, onSelect }: NativeLineProps): ReactEl
         strokeColor={core}
         strokeWidth={width}
         lineDashPattern={DASHES}
+        zIndex={zIndex}
       />
     );
   }
@@ -44,9 +47,16 @@ export function NativeLine({ line, scheme, onSelect }: NativeLineProps): ReactEl
         coordinates={coordinates}
         strokeColor={edge}
         strokeWidth={width + 2 * LINE_EDGE_WIDTH}
+        zIndex={zIndex}
         {...press}
       />
-      <Polyline coordinates={coordinates} strokeColor={core} strokeWidth={width} {...press} />
+      <Polyline
+        coordinates={coordinates}
+        strokeColor={core}
+        strokeWidth={width}
+        zIndex={zIndex + 1}
+        {...press}
+      />
     </>
   );
 }

@@ -14,9 +14,9 @@ import { toLatLng } from './coordinates';
 import { NativeLine } from './NativeLine';
 import { NativeMarker } from './NativeMarker';
 
-/** iOS lifts a line to the top when it changes, so only the topmost kind may change in place. */
+/** iOS lifts a line to the top when it changes, so only those that may lie there change in place. */
 function shapeKey({ id, kind, points }: MapLine): string {
-  return kind === 'passed'
+  return kind === 'passed' || kind === 'straight'
     ? id
     : `${id} ${kind} ${points.length} ${points[0]?.lat} ${points[0]?.lng}`;
 }

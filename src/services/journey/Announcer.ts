@@ -5,6 +5,7 @@ import { isOn, type Way } from './way';
 /** Says each thing once, however the fixes wander. */
 export class Announcer {
   private saidRank = -Infinity;
+  private last: Way | undefined;
 
   constructor(private readonly say: (sentence: string) => void) {}
 
@@ -19,6 +20,10 @@ export class Announcer {
   }
 
   carryOn(way: Way, speed: number): void {
+    // Turns that a GPS jump or a detour skipped lie ahead again.
+    if (this.last?.id === way.id && way.footing.alongM < this.last.footing.alongM)
+      this.saidRank = -Infinity;
+    this.last = way;
     const announcement = isOn(way) && announcementFor(way.guidance, speed);
     if (!announcement || announcement.rank <= this.saidRank) return;
     this.saidRank = announcement.rank;

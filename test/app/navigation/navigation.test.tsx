@@ -32,9 +32,10 @@ async function press(name) {
   await pass();
 }
 
-test('shows and speaks the next turn until muted, and holds the screen awake until closed', async () => {
+test('shows and speaks the next turn until muted, and holds the screen awake until left', async () => {
   const rig = setUpRouting();
-  const { phone } = await navigate(rig, rig.server.orderAt('picked_up', TO_DOOR));
+  const order = rig.server.orderAt('picked_up', TO_DOOR);
+  const { phone, pathname } = await navigate(rig, order);
   await moveTo(rig, at(420, 0));
   expect(screen.getByLabelText('180 m: Turn left onto Street 1')).toBeOnTheScreen();
   expect(screen.getByText(/Flat 4B, 12 Rue de la Paix/)).toBeOnTheScreen();
@@ -44,7 +45,9 @@ test('shows and speaks the next turn until muted, and holds the screen awake unt
   expect(phone.spoken.at(-1)).toBe('In 200 metres, turn left onto Street 1.');
 
   expect(phone.awakeHolds).toBe(1);
-  await press('Close navigation');
+  await press(/More/);
+  await press('Order details');
+  expect(pathname()).toBe(`/orders/${order.id}`);
   expect(phone.awakeHolds).toBe(0);
 });
 

@@ -67,3 +67,17 @@ test.each([
 ])('%i m is spoken as "%s"', (metres, words) => {
   expect(spokenDistance(metres)).toBe(words);
 });
+
+test('a roundabout knows which way its exit points', () => {
+  const around = routeThrough([
+    at(0, -200),
+    at(0, -30),
+    at(30, 0),
+    at(0, 30),
+    at(-30, 0),
+    at(-300, 0),
+  ]);
+  const [depart, enter, , , leave, arrive] = around.steps;
+  const steps = [depart, { ...enter, turn: 'roundabout' as const, exit: 3 }, leave, arrive];
+  expect(guidanceAt(prepareCourse({ ...around, steps }), 0).next.exitAngle).toBeCloseTo(-90, 0);
+});

@@ -173,3 +173,11 @@ test('a kept route survives a first fix that lies far from it', async () => {
   await standAt(at(200, 300));
   expect([journey.state.search, via()]).toEqual(['none', 'Side']);
 });
+
+test('a GPS jump far along the route does not silence the turns before it', async () => {
+  const { standAt, ride, said } = setOff();
+  await standAt(at(500, 0));
+  await standAt(at(1000, 500));
+  await ride([at(505, 0), at(990, 0)]);
+  expect(said().at(-1)).toBe('Turn left onto Street 1.');
+});
