@@ -6,7 +6,6 @@ import {
   type Point,
   remainderOf,
   retimed,
-  type Route,
 } from '@pannier/domain';
 
 import { Announcer } from './Announcer';
