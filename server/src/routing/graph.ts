@@ -55,6 +55,8 @@ export async function runBuilder(
     once(builder, 'close'),
   ]);
   if (code === 0) return;
+  // The builder misses this file of its own when there was no road to put in it.
+  if (complaint.includes('edge_shapes.bin')) throw brokenMap(mapFile, 'it has no roads');
   const cause = /what\(\):\s*(.+)/.exec(complaint)?.[1] ?? complaint.trim().split('\n').at(-1);
   throw brokenMap(mapFile, cause || `the graph builder ended with ${killedBy ?? code}`);
 }
@@ -66,9 +68,6 @@ export function graphRecipe(
 ): Recipe {
   return {
     format: `${GRAPH_FORMAT} ${side}`,
-    async build(folder, signal) {
-      await runBuilder(mapFile, buildConfig(folder, side), onProgress, signal);
-      if ((await listGraphTiles(folder)).length === 0) throw brokenMap(mapFile, 'it has no roads');
-    },
+    build: (folder, signal) => runBuilder(mapFile, buildConfig(folder, side), onProgress, signal),
   };
 }

@@ -64,7 +64,7 @@ export function registerRoutingRoutes(app: App): void {
   app.post(
     '/route/traffic',
     {
-      config: { ...config, rateLimit: { max: 60 } },
+      config,
       schema: {
         summary: 'The time and traffic on a route as they are now; changes nothing',
         body: routeChoiceSchema,
@@ -80,7 +80,7 @@ export function registerRoutingRoutes(app: App): void {
   app.put(
     '/orders/:id/route',
     {
-      config: { ...config, rateLimit: { max: 60 } },
+      config,
       schema: {
         summary: "Say which route the rider follows to the order's next stop",
         params: idParamsSchema,

@@ -13,6 +13,10 @@ export const COSTINGS: Record<Vehicle, string> = {
 // Valhalla's codes for a point with no road near it, and for ends that lie too far apart.
 const OFF_MAP_CODES = [154, 171];
 
+// Lets a route begin or end on a closed road. It still passes through none.
+const EVEN_IF_CLOSED = { search_filter: { exclude_closures: false } };
+const THAT_VERY_ROAD = { ...EVEN_IF_CLOSED, minimum_reachability: 0, node_snap_tolerance: 0 };
+
 const TRACE_ATTRIBUTES = [
   'shape',
   'edge.id',
@@ -58,14 +62,12 @@ export class Valhalla {
   async route(search: Search): Promise<FoundRoute[]> {
     const { from, to, heading } = search;
     const costing = COSTINGS[search.vehicle];
-    // A route may then begin or end on a closed road, though it still passes through none.
-    const end = { search_filter: { exclude_closures: false } };
     const facing = heading !== undefined && { heading: Math.round(heading) % 360, radius: 15 };
     const reply = await this.actor
       .route({
         locations: [
-          { ...toLocation(from), ...end, ...facing },
-          { ...toLocation(to), ...end },
+          { ...toLocation(from), ...EVEN_IF_CLOSED, ...facing },
+          { ...toLocation(to), ...EVEN_IF_CLOSED },
         ],
         costing,
         costing_options: { [costing]: search.preferences },
@@ -73,13 +75,11 @@ export class Valhalla {
         exclude_locations: search.avoided.map((spot) => ({
           ...toLocation(spot),
           heading: Math.round(spot.bearing) % 360,
-          minimum_reachability: 0,
-          node_snap_tolerance: 0,
+          ...THAT_VERY_ROAD,
         })),
         ...(search.live && { date_time: { type: 3, value: 'current' } }),
         format: 'osrm',
         directions_type: search.withSteps ? 'instructions' : 'maneuvers',
-        roundabout_exits: false,
         filters: { action: 'include', attributes: ['shape_attributes.speed'] },
       })
       .catch(explain);
@@ -102,9 +102,8 @@ export class Valhalla {
 
   /** Each direction of the nearest road that the vehicle may use, if one lies within `withinM`. */
   async locate(point: Point, vehicle: Vehicle, withinM: number): Promise<LocatedEdge[]> {
-    const exactly = { minimum_reachability: 0, node_snap_tolerance: 0, search_cutoff: withinM };
     const reply = await this.actor.locate({
-      locations: [{ ...toLocation(point), ...exactly, search_filter: { exclude_closures: false } }],
+      locations: [{ ...toLocation(point), ...THAT_VERY_ROAD, search_cutoff: withinM }],
       costing: COSTINGS[vehicle],
       verbose: true,
     });

@@ -27,14 +27,21 @@ interface Move {
   speed: number;
 }
 
+function speedBetween(from: PlacedFix, to: PlacedFix): number {
+  return (to.alongM - from.alongM) / (to.atS - from.atS);
+}
+
 function movesOf(run: PlacedFix[], errands: Point[]): Move[] {
   const isOnErrand = (fix: Point): boolean =>
     errands.some((place) => distanceM(place, fix) < ERRAND_RADIUS_M);
   const moves = run.flatMap((from, index) => {
     const to = run[index + 1];
     if (!to || to.atS - from.atS > LONGEST_GAP_S || !isBelievable(from, to)) return [];
-    const speed = (to.alongM - from.alongM) / (to.atS - from.atS);
-    return speed < STANDING_SPEED || isOnErrand(from) || isOnErrand(to) ? [] : { from, to, speed };
+    const speed = speedBetween(from, to);
+    // The wider look tells a twitch of the GPS from a move.
+    const isStanding =
+      Math.min(speed, speedBetween(run[index - 1] ?? from, run[index + 2] ?? to)) < STANDING_SPEED;
+    return isStanding || isOnErrand(from) || isOnErrand(to) ? [] : { from, to, speed };
   });
   const [first, last] = [moves[0], moves.at(-1)];
   if (!first || !last || moves.length <= NEIGHBOURS) return [];

@@ -4,7 +4,7 @@ import type { Engine } from '../../routing/engine/engine';
 import { learnFromTrips, type Verdict } from './learning';
 import { type FileTrip, readTrips } from './tripFile';
 
-const TRIPS_PER_TRANSACTION = 100;
+const TRIPS_PER_BATCH = 100;
 
 export interface ImportTally {
   pings: number;
@@ -38,13 +38,12 @@ export async function importTrips(
       vehicle,
     );
     batch.forEach((trip, index) => count(trip, verdicts[index] as Verdict));
-    await engine.usual.catchUp();
     onProgress(tally);
   }
 
   for await (const trip of readTrips(file)) {
     if (trip.fault) count(trip, 'unreadable rows');
-    else if (waiting.push(trip) === TRIPS_PER_TRANSACTION) await learnWaiting();
+    else if (waiting.push(trip) === TRIPS_PER_BATCH) await learnWaiting();
   }
   await learnWaiting();
   return tally;

@@ -65,32 +65,11 @@ async function study(
   return { passages, outcome: isJudged ? await judge(engine, fixes, vehicle) : undefined };
 }
 
-/** Learns usual speeds from trips, in one transaction, and says what became of each. */
-export async function learnFromTrips(
+async function saveLessons(
   engine: Engine,
-  trips: Fix[][],
+  lessons: Map<string, Lesson>,
   vehicle: Vehicle,
-): Promise<Verdict[]> {
-  const named = trips
-    .map(tidyFixes)
-    .map((fixes) => ({ fixes, name: fingerprintOf(fixes, vehicle) }));
-  const stored = await engine.db.rows<{ fingerprint: string }>(
-    'SELECT fingerprint FROM learned_trips WHERE fingerprint = ANY ($1)',
-    [named.map(({ name }) => name)],
-  );
-  const known = new Set(stored.map((row) => row.fingerprint));
-
-  const lessons = new Map<string, Lesson>();
-  const verdicts: Verdict[] = [];
-  for (const { fixes, name } of named) {
-    const isJudged = Buffer.from(name, 'base64url').readUInt32BE() % JUDGED_ONE_IN === 0;
-    const isNew = !known.has(name) && !lessons.has(name);
-    const result = isNew ? await study(engine, fixes, vehicle, isJudged) : 'already learned';
-    if (typeof result !== 'string') lessons.set(name, result);
-    verdicts.push(typeof result === 'string' ? result : 'learned');
-  }
-  if (lessons.size === 0) return verdicts;
-
+): Promise<void> {
   await engine.db.transaction(async (tx) => {
     // Another run may have learned some of them in the meantime.
     const claimed = await tx.rows<{ fingerprint: string }>(
@@ -104,5 +83,36 @@ export async function learnFromTrips(
     await addTallies(tx, vehicle, engine.usual.tally(passages, vehicle));
     await addOutcomes(tx, vehicle, outcomes);
   });
-  return verdicts;
+  await engine.usual.catchUp();
+}
+
+/** Learns usual speeds from trips, and says what became of each. */
+export async function learnFromTrips(
+  engine: Engine,
+  trips: Fix[][],
+  vehicle: Vehicle,
+): Promise<Verdict[]> {
+  const named = trips.map(tidyFixes).map((fixes) => {
+    const name = fingerprintOf(fixes, vehicle);
+    const isJudged = Buffer.from(name, 'base64url').readUInt32BE() % JUDGED_ONE_IN === 0;
+    return { fixes, name, isJudged, verdict: 'already learned' as Verdict };
+  });
+  const stored = await engine.db.rows<{ fingerprint: string }>(
+    'SELECT fingerprint FROM learned_trips WHERE fingerprint = ANY ($1)',
+    [named.map(({ name }) => name)],
+  );
+  const known = new Set(stored.map((row) => row.fingerprint));
+
+  // Trips are judged last. Otherwise outcomes would correct what the others are about to correct.
+  for (const isJudged of [false, true]) {
+    const lessons = new Map<string, Lesson>();
+    for (const trip of named) {
+      if (trip.isJudged !== isJudged || known.has(trip.name) || lessons.has(trip.name)) continue;
+      const result = await study(engine, trip.fixes, vehicle, isJudged);
+      if (typeof result !== 'string') lessons.set(trip.name, result);
+      trip.verdict = typeof result === 'string' ? result : 'learned';
+    }
+    if (lessons.size > 0) await saveLessons(engine, lessons, vehicle);
+  }
+  return named.map(({ verdict }) => verdict);
 }
