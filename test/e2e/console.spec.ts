@@ -41,6 +41,7 @@ test('an agent signs in with two factors and clears the inbox by keyboard', asyn
     await keyboard.press(key);
     await keyboard.type(`${text}\n`);
     await expect(desk.getByRole('log')).toContainText(text);
+    await expect(desk.getByRole('textbox')).toHaveValue('');
     await keyboard.press('Escape');
   }
   await keyboard.press('e');

@@ -18,6 +18,8 @@ test('a rider and an agent talk live, and a drop loses and doubles nothing', asy
     await expect(desk.getByLabel('Reply to Zoë Lefèvre')).toHaveValue('');
   };
   await phone.open({ rider, path: '/support' });
+  // A tab behind another draws once a second, and each click waits for two frames.
+  await page.bringToFront();
   await expect(page.getByText('No tickets yet')).toBeVisible();
   await saveScreenshots(page, 'tickets-empty');
 

@@ -6,7 +6,7 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="robots" content="noindex, nofollow" />
     <title>Support · Pannier</title>
-    <link rel="icon" href="../../assets/images/mark.png" />
+    <link rel="icon" href="../../assets/images/favicon.png" />
     <script type="module" src="./main.tsx"></script>
   </head>
   <body>
