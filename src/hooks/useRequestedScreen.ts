@@ -13,6 +13,9 @@ export function useRequestedScreen(): void {
   useEffect(() => {
     if (!request || request.opened) return;
     dispatch(requestedScreenOpened());
+    // The tabs are at the bottom of the stack, and would otherwise be stacked a second time.
+    const isTab = request.path.lastIndexOf('/') === 0;
+    if (isTab && router.canDismiss()) router.dismissAll();
     router.navigate(request.path as Href);
   }, [dispatch, request]);
 }

@@ -48,6 +48,13 @@ function restore(): AppThunk<Promise<void>> {
   };
 }
 
+function untilOnScreen({ lifecycle }: PhoneServices): Promise<void> {
+  return new Promise((resolve) => {
+    if (lifecycle.isOnScreen()) return resolve();
+    const stop = lifecycle.onChange((onScreen) => onScreen && resolve(stop()));
+  });
+}
+
 function followPhone({ dispatch }: AppStore, { lifecycle, network }: PhoneServices): Stop {
   let wasConnected = true;
   dispatch(onScreenChanged(lifecycle.isOnScreen()));
@@ -103,6 +110,8 @@ export function startRuntime<Services extends PhoneServices>(
 
   const ready = store
     .dispatch(restore())
+    // An iPhone that was restarted in a pocket cannot read its disk until it is unlocked.
+    .catch(() => untilOnScreen(services).then(() => store.dispatch(restore())))
     // Sign-in is better than a splash without end, and reads the rider's queue again.
     .catch(() => store.dispatch(sessionEnded(null)))
     .then(() => void (stopWork = startWork(store, context)));

@@ -38,11 +38,14 @@ export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispa
 /** What a listener gives back to have it dispatched. */
 export type Reaction = UnknownAction | AppThunk<unknown>;
 
+// These development checks walk the whole state on every action, hours of pings included.
+const NO_STATE_CHECKS = { immutableCheck: false, serializableCheck: false };
+
 export function createStore(context: StoreContext): AppStore {
   return configureStore({
     reducer,
     middleware: (defaults) =>
-      defaults({ thunk: { extraArgument: context } }).concat(api.middleware),
+      defaults({ thunk: { extraArgument: context }, ...NO_STATE_CHECKS }).concat(api.middleware),
     // The default waits for an animation frame, and a phone in a pocket draws none.
     enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
     devTools: false,

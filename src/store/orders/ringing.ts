@@ -1,4 +1,4 @@
-import { appLink, formatMoney, type Order } from '@pannier/domain';
+import { appLink, formatMoney, type Order, SECOND_MS } from '@pannier/domain';
 
 import type { PhoneServices, Stop } from '@/src/services';
 
@@ -6,8 +6,11 @@ import { selectRider } from '../api/riderApi';
 import { ignoreFailure } from '../failure';
 import { sendSocketEvent } from '../socket';
 import type { AppStore, AppThunk } from '../store';
-import { watch } from '../watch';
+import { stopAll, watch } from '../watch';
 import { selectOffers } from './selectors';
+
+// An offer that arrives this soon after a tap on its push has rung already.
+const TAP_TO_OFFER_MS = 5 * SECOND_MS;
 
 function without(offers: Order[], others: Order[]): Order[] {
   const keyOf = ({ id, offerExpiresAt }: Order): string => id + offerExpiresAt;
@@ -19,8 +22,7 @@ function ring({ id, basePay, currency, storeName }: Order): AppThunk {
   return (_dispatch, getState, { services: { haptics, notifications, speech } }) => {
     const { phone, connection } = getState();
     const pushRings = !phone.onScreen && connection.pushable;
-    const cameByItsPush = phone.screenRequest?.path === `/orders/${id}`;
-    if (pushRings || cameByItsPush || selectRider(getState())?.notifyOffers === false) return;
+    if (pushRings || selectRider(getState())?.notifyOffers === false) return;
 
     const title = `New order: ${formatMoney(basePay, currency)}`;
     haptics.play('offer');
@@ -32,12 +34,25 @@ function ring({ id, basePay, currency, storeName }: Order): AppThunk {
 }
 
 /** Rings for new offers. Only an app on screen confirms them, which stops the server's push. */
-export function ringOffers(store: AppStore, { notifications }: PhoneServices): Stop {
-  return watch(store, selectOffers, (offers, before) => {
+export function ringOffers(store: AppStore, { notifications, clock }: PhoneServices): Stop {
+  let tapped = { path: '', atMs: 0 };
+  const cameByItsPush = ({ id }: Order): boolean =>
+    tapped.path === `/orders/${id}` && clock.nowMs() - tapped.atMs < TAP_TO_OFFER_MS;
+
+  function follow(offers: Order[], before: Order[]): void {
     for (const { id } of without(before, offers)) notifications.dismiss(id).catch(ignoreFailure);
     const fresh = without(offers, before);
-    if (fresh[0]) store.dispatch(ring(fresh[0]));
+    if (fresh[0] && !fresh.some(cameByItsPush)) store.dispatch(ring(fresh[0]));
     if (!store.getState().phone.onScreen) return;
     for (const { id } of fresh) store.dispatch(sendSocketEvent({ type: 'ack', orderId: id }));
-  });
+  }
+
+  return stopAll(
+    watch(store, selectOffers, follow),
+    watch(
+      store,
+      (state) => state.phone.screenRequest,
+      (request) => (tapped = { path: request?.path ?? '', atMs: clock.nowMs() }),
+    ),
+  );
 }

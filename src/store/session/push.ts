@@ -28,6 +28,7 @@ function keepRegistered(store: AppStore, { notifications }: PhoneServices): Stop
   tryAgain();
   return stopAll(
     notifications.onDeviceChange(register),
+    () => dispatch(connectionChanged({ pushable: false })),
     watch(
       store,
       (state) => state.connection.live,

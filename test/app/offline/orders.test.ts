@@ -211,6 +211,20 @@ describe('the session', () => {
     expect(server.order(id).state).toBe('at_store');
   });
 
+  test('outlasts a start in the background with a disk that cannot be read yet', async () => {
+    const { phone } = await startHeadless();
+    await phone.lock();
+    const { multiGet } = phone.storage.service;
+    phone.storage.service.multiGet = (keys) =>
+      phone.onScreen ? multiGet(keys) : Promise.reject(new Error('Locked'));
+    const starting = phone.launch();
+    await pass(MINUTE_MS);
+    await phone.unlock();
+    await starting;
+
+    expect(phone.state().session.status).toBe('signedIn');
+  });
+
   test('ends by choice even with no connection, and location stops', async () => {
     const { phone } = await startHeadless();
     await phone.signal.cut();

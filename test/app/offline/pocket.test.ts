@@ -95,6 +95,22 @@ describe('location', () => {
     expect(selectLocationProblem(phone.state())).toBe(problem);
   });
 
+  test('stops when the rider goes offline with no connection, and the server hears later', async () => {
+    const { server, phone } = await startHeadless();
+    await phone.signal.cut();
+    void phone.dispatch(setDuty(false));
+    await pass(2000);
+    await phone.launch();
+    await pass();
+    expect([phone.gps.backgroundPace, phone.gps.isWatched()]).toEqual([null, false]);
+
+    phone.signal.connected = true;
+    await phone.dispatch(setDuty(true));
+    await pass(MINUTE_MS);
+    const statuses = server.calls('PUT /me/status').map(({ body }) => body.status);
+    expect(statuses).toEqual(['offline', 'online']);
+  });
+
   test('that is denied keeps the rider offline', async () => {
     const rig = setUp({ onDuty: false });
     Object.assign(rig.phone.gps, { answer: 'denied' }).access.foreground = 'unasked';
@@ -190,6 +206,18 @@ describe('an offer', () => {
     expect(phone.vibrations).toEqual(['offer']);
     expect(acks(server)).toEqual([{ type: 'ack', orderId: id }]);
     expect(phone.notifications.dismissedIds).toEqual([id]);
+  });
+
+  test('that is made again rings again, though its first push was tapped', async () => {
+    const { server, phone } = await startHeadless();
+    const { id } = server.offer();
+    await pass();
+    await phone.notifications.tap({ id: 'push', url: appLink(`orders/${id}`) });
+    await pass(61_000);
+    server.offer({ id, version: 2 });
+    await pass();
+
+    expect(phone.notifications.rung).toHaveLength(2);
   });
 
   test('in a pocket is left unconfirmed, so that its push rings', async () => {

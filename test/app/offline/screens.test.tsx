@@ -1,5 +1,6 @@
 import { appLink } from '@pannier/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { inMinutes, openApp, pass, reopenApp, setUp } from '../harness';
 
@@ -113,4 +114,12 @@ test('a tapped push whose offer has expired says so', async () => {
   await pass();
 
   expect(screen.getByText(/This offer has expired/)).toBeOnTheScreen();
+});
+
+test('a tapped push for Home returns there, with nothing stacked beneath', async () => {
+  const { phone, pathname } = await openOrderAt('accepted');
+  await act(() => phone.notifications.tap({ id: 'push', url: appLink('') }));
+  await pass();
+
+  expect([pathname(), router.canDismiss()]).toEqual(['/', false]);
 });
