@@ -7,7 +7,7 @@ function askForCode(url: string, body: object): ApiRequest {
   return { url, method: 'POST', body, reply: challengeSchema };
 }
 
-export const authApi = api.injectEndpoints({
+const authApi = api.injectEndpoints({
   endpoints: (build) => ({
     login: build.mutation<Challenge, Login>({
       query: (login) => askForCode('/auth/login', { ...login, role: 'rider' }),

@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from './store';
 import { useAction } from './useAction';
 
 /** An address at which an image component can show a kept photo. */
-export function usePhotoUri(name: string | null | undefined): string | undefined {
+function usePhotoUri(name: string | undefined): string | undefined {
   const dispatch = useAppDispatch();
   const [found, setFound] = useState<{ name: string; uri: string }>();
   useEffect(() => {

@@ -2,13 +2,11 @@ import type { Rider } from '@pannier/domain';
 import { useCallback } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import type { Fix } from '@/src/services';
-
 import { selectRider } from '../api/riderApi';
 import { serverNowMs } from '../clock';
 import { type LocationProblem, selectLocationProblem } from '../permissions';
 import { selectWaitingCount } from '../queue';
-import { type Permissions, selectLatestFix } from '../slices/phoneSlice';
+import type { Permissions } from '../slices/phoneSlice';
 import type { SessionState } from '../slices/sessionSlice';
 import type { Settings } from '../slices/settingsSlice';
 import { useAppDispatch, useAppSelector } from './store';
@@ -32,11 +30,6 @@ export function usePermissions(): Permissions {
 
 export function useLocationProblem(): LocationProblem | null {
   return useAppSelector(selectLocationProblem);
-}
-
-/** Changes every second on a delivery, so use it only in what shows it. */
-export function useLatestFix(): Fix | null {
-  return useAppSelector(selectLatestFix);
 }
 
 export function useConnection(): { reachable: boolean; live: boolean } {

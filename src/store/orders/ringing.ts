@@ -35,9 +35,10 @@ function ring({ id, basePay, currency, storeName }: Order): AppThunk {
 
 /** Rings for new offers. Only an app on screen confirms them, which stops the server's push. */
 export function ringOffers(store: AppStore, { notifications, clock }: PhoneServices): Stop {
-  let tapped = { path: '', atMs: 0 };
+  let tappedAtMs = clock.nowMs();
   const cameByItsPush = ({ id }: Order): boolean =>
-    tapped.path === `/orders/${id}` && clock.nowMs() - tapped.atMs < TAP_TO_OFFER_MS;
+    store.getState().phone.screenRequest?.path === `/orders/${id}` &&
+    clock.nowMs() - tappedAtMs < TAP_TO_OFFER_MS;
 
   function follow(offers: Order[], before: Order[]): void {
     for (const { id } of without(before, offers)) notifications.dismiss(id).catch(ignoreFailure);
@@ -52,7 +53,7 @@ export function ringOffers(store: AppStore, { notifications, clock }: PhoneServi
     watch(
       store,
       (state) => state.phone.screenRequest,
-      (request) => (tapped = { path: request?.path ?? '', atMs: clock.nowMs() }),
+      () => (tappedAtMs = clock.nowMs()),
     ),
   );
 }

@@ -4,29 +4,20 @@ import {
   acceptOffer,
   catchUp,
   declineOffer,
-  deleteMyData,
   deliverWithPin,
   selectOrder,
   selectOrders,
   selectRider,
   setDuty,
-  signOut,
   takeProofPhoto,
   takeStep,
 } from '@/src/store';
 
 import { inMinutes, PIN, Refusal } from '../../stand-ins/memoryServer';
 import { setUp, startHeadless } from '../harness/headless';
+import { outcomeOf, pass } from './rider';
 
-const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 const shownState = (phone, id) => selectOrder(phone.state(), id)?.state;
-
-/** Runs a call through its retries, and gives its failure if it has one. */
-async function outcomeOf(call: Promise<unknown>) {
-  const outcome = call.catch((failure) => failure);
-  await pass(2000);
-  return outcome;
-}
 
 /** The server answers the next such request at once, and the reply takes until it is released. */
 function holdReply(phone, request: string) {
@@ -184,68 +175,4 @@ test('a PIN needs a connection, and follows the steps that were waiting', async 
   phone.signal.connected = true;
   await phone.dispatch(deliverWithPin(id, PIN));
   expect(server.order(id).state).toBe('delivered');
-});
-
-describe('the session', () => {
-  test('keeps its token in the keychain only', async () => {
-    const { phone } = await startHeadless();
-
-    expect(phone.keychain.token).toEqual(expect.any(String));
-    expect(phone.storage.text() + JSON.stringify(phone.state())).not.toContain(
-      phone.keychain.token,
-    );
-  });
-
-  test('outlasts a keychain that cannot be read', async () => {
-    const { server, phone } = await startHeadless();
-    const { id } = server.orderAt('accepted');
-    await pass();
-    phone.keychain.locked = true;
-    await phone.launch();
-    await phone.dispatch(takeStep(id, 'at_store'));
-    await pass(MINUTE_MS);
-    expect(phone.state().session.status).toBe('signedIn');
-
-    phone.keychain.locked = false;
-    await pass(MINUTE_MS);
-    expect(server.order(id).state).toBe('at_store');
-  });
-
-  test('outlasts a start in the background with a disk that cannot be read yet', async () => {
-    const { phone } = await startHeadless();
-    await phone.lock();
-    const { multiGet } = phone.storage.service;
-    phone.storage.service.multiGet = (keys) =>
-      phone.onScreen ? multiGet(keys) : Promise.reject(new Error('Locked'));
-    const starting = phone.launch();
-    await pass(MINUTE_MS);
-    await phone.unlock();
-    await starting;
-
-    expect(phone.state().session.status).toBe('signedIn');
-  });
-
-  test('ends by choice even with no connection, and location stops', async () => {
-    const { phone } = await startHeadless();
-    await phone.signal.cut();
-    await outcomeOf(phone.dispatch(signOut()));
-    expect(phone.gps.backgroundPace).toBeNull();
-    await phone.launch();
-
-    expect(phone.state().session).toEqual({ status: 'signedOut', endedBecause: null });
-  });
-
-  test('ends as deleted, leaving nothing, even when the socket closes first', async () => {
-    const { server, phone } = await startHeadless();
-    phone.signal.fate = (line) => (line === 'POST /pings' ? 'request lost' : 'delivered');
-    await phone.gps.fix();
-    server.route('POST /deletion', () => {
-      server.socket.drop(4401);
-      return { requestedAt: inMinutes(0), state: 'pending' };
-    });
-    await phone.dispatch(deleteMyData());
-
-    expect(phone.state().session.endedBecause).toBe('deleted');
-    expect([...phone.storage.rows.keys()]).toEqual(['pannier/settings']);
-  });
 });

@@ -1,54 +1,9 @@
-import { doneSchema, HOUR_MS, MAX_PINGS_PER_BATCH, MINUTE_MS } from '@pannier/domain';
+import { MINUTE_MS } from '@pannier/domain';
 
-import {
-  deliverWithPhoto,
-  failOrder,
-  openSession,
-  selectEnding,
-  selectOrder,
-  selectWaitingEntries,
-  selectWaitingPingCount,
-  takeProofPhoto,
-  takeStep,
-} from '@/src/store';
-import { defineQueuedCall, EMERGENCY_LANE } from '@/src/store/queue';
+import { failOrder, selectEnding, selectWaitingPingCount, takeStep } from '@/src/store';
 
-import { Refusal, sampleRider } from '../../stand-ins/memoryServer';
-import { signIn, startHeadless } from '../harness/headless';
-
-const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
-const waiting = (phone) => selectWaitingEntries(phone.state()).map(({ label }) => label);
-const pingTimes = (server) =>
-  server.calls('POST /pings').flatMap(({ body }) => body.pings.map(({ at }) => at));
-
-const alarm = defineQueuedCall({
-  kind: 'test alarm',
-  lane: () => EMERGENCY_LANE,
-  label: () => 'Alarm',
-  request: () => ({ url: '/alarm', method: 'POST', reply: doneSchema }),
-});
-
-async function carrying(state, { connected = true } = {}) {
-  const rig = await startHeadless();
-  const { id } = rig.server.orderAt(state);
-  rig.server.route('POST /alarm', () => ({ done: true }));
-  await pass();
-  if (!connected) await rig.phone.signal.cut();
-  return { ...rig, id };
-}
-
-async function deliverByPhoto(phone, id) {
-  await phone.dispatch(takeProofPhoto(id));
-  await phone.dispatch(deliverWithPhoto(id, 'By the door'));
-}
-
-/** Timers stand still, as they do in a pocket. */
-async function ride(phone, durationMs) {
-  for (let ms = 0; ms < durationMs; ms += 10_000) {
-    jest.setSystemTime(Date.now() + 10_000);
-    await phone.gps.fix();
-  }
-}
+import { Refusal } from '../../stand-ins/memoryServer';
+import { alarm, carrying, deliverByPhoto, pass, pingTimes, waiting } from './rider';
 
 describe('sending', () => {
   test('steps taken offline go in order, with the times of their taps', async () => {
@@ -203,92 +158,5 @@ describe('a refusal', () => {
     await phone.signal.restore();
     await pass(MINUTE_MS);
     expect(server.order(id).state).toBe('delivered');
-  });
-});
-
-test('after a 401 a delivery waits for the same rider, and another sees and sends none of it', async () => {
-  const { server, phone, id } = await carrying('near_customer');
-  const owner = server.rider;
-  server.issueToken();
-  await deliverByPhoto(phone, id);
-  await pass();
-  expect(phone.state().session).toEqual({ status: 'signedOut', endedBecause: 'expired' });
-  expect(phone.keychain.token).toBeNull();
-  expect(phone.storage.text()).not.toMatch(/Camille|Rue de la Paix/);
-
-  server.rider = sampleRider();
-  const restoreOrders = server.route('GET /orders', () => ({ orders: [] }));
-  await phone.dispatch(openSession({ token: server.issueToken(), accountId: server.rider.id }));
-  await phone.launch();
-  await pass(MINUTE_MS);
-  expect(JSON.stringify(phone.state())).not.toContain(id);
-  expect(server.calls('POST /proof')).toHaveLength(1);
-
-  server.rider = owner;
-  restoreOrders();
-  await signIn({ server, phone });
-  expect(server.order(id).state).toBe('delivered');
-});
-
-describe('storage', () => {
-  test("twelve hours offline and a restart lose nothing, within Android's limits", async () => {
-    const { server, phone, id } = await carrying('accepted', { connected: false });
-    await phone.lock();
-    await phone.dispatch(takeStep(id, 'at_store'));
-    await ride(phone, 12 * HOUR_MS);
-    await phone.dispatch(takeStep(id, 'picked_up'));
-    await phone.launch();
-    expect(waiting(phone)).toEqual(['Arrived at store', 'Picked up']);
-
-    await phone.signal.restore();
-    await pass(5000);
-    const sizes = server.calls('POST /pings').map(({ body }) => body.pings.length);
-    expect(server.order(id).state).toBe('picked_up');
-    expect(new Set(pingTimes(server)).size).toBe(12 * 360);
-    expect(pingTimes(server)).toEqual(pingTimes(server).sort());
-    expect(sizes.length).toBeLessThan(25);
-    expect(Math.max(...sizes)).toBeLessThanOrEqual(MAX_PINGS_PER_BATCH);
-  });
-
-  test('that is full gives up old pings for a step, and spares the newest', async () => {
-    const { server, phone, id } = await carrying('accepted', { connected: false });
-    await phone.lock();
-    await ride(phone, HOUR_MS);
-    phone.storage.fill();
-    await phone.dispatch(takeStep(id, 'at_store'));
-    await phone.launch();
-    await phone.signal.restore();
-    await pass(5000);
-
-    const times = pingTimes(server).map(Date.parse);
-    expect(server.order(id).state).toBe('at_store');
-    expect([times[1] - times[0], times.at(-1) - times.at(-2)]).toEqual([20_000, 10_000]);
-  });
-
-  test('that stays full refuses the step, and still sends an alert and a position', async () => {
-    const { server, phone, id } = await carrying('accepted');
-    phone.storage.fill();
-
-    await expect(phone.dispatch(takeStep(id, 'at_store'))).rejects.toMatchObject({
-      message: expect.stringContaining('not saved'),
-    });
-    await phone.dispatch(alarm.enqueue({}));
-    await phone.gps.fix();
-    await pass();
-
-    expect(selectOrder(phone.state(), id).state).toBe('accepted');
-    expect(server.calls('POST .*').map(({ path }) => path)).toEqual(['/alarm', '/pings']);
-  });
-
-  test('with a damaged record, or one from a newer app, still opens and leaves them alone', async () => {
-    const { server, phone, id } = await carrying('accepted', { connected: false });
-    await phone.dispatch(takeStep(id, 'at_store'));
-    const folder = `pannier/queue/${server.rider.id}`;
-    phone.storage.rows.set(`${folder}/torn`, '{"format":1,"val');
-    phone.storage.rows.set(`${folder}/newer`, '{"format":2,"value":{}}');
-    await phone.launch();
-
-    expect(waiting(phone)).toEqual(['Arrived at store']);
-    expect(phone.storage.rows.has(`${folder}/newer`)).toBe(true);
   });
 });

@@ -117,7 +117,10 @@ test('a tapped push whose offer has expired says so', async () => {
 });
 
 test('a tapped push for Home returns there, with nothing stacked beneath', async () => {
-  const { phone, pathname } = await openOrderAt('accepted');
+  const rig = setUp();
+  rig.server.orderAt('accepted');
+  const { phone, pathname } = await openApp({ rig });
+  await press(/Marché Rivoli/);
   await act(() => phone.notifications.tap({ id: 'push', url: appLink('') }));
   await pass();
 
