@@ -20,18 +20,19 @@ export interface Spot extends Point {
   bearing: number;
 }
 
-// Segments are filed at every step, so a cell and its neighbours hold all that lie within 80 m.
-const CELL_M = 100;
-const FILING_STEP_M = 40;
-const NEIGHBOURS = [-1, 0, 1];
+// A segment is filed at every step along it, in that cell and the eight around it. So each cell
+// lists every segment that comes within 50 m of it.
+const CELL_M = 56;
+const FILING_STEP_M = 10;
 const CELLS_PER_ROW = 2 ** 20;
+const AROUND = [-CELLS_PER_ROW, 0, CELLS_PER_ROW].flatMap((row) => [row - 1, row, row + 1]);
 
 /** A route's shape, measured and indexed once so that no later question walks all of it. */
 export class RouteLine {
   readonly lengthM: number = 0;
   private readonly ruler: CheapRuler;
   private readonly segments: Segment[] = [];
-  private readonly cells = new Map<number, Set<Segment>>();
+  private readonly cells = new Map<number, Segment[]>();
 
   constructor(readonly points: Point[]) {
     const [first, ...rest] = points;
@@ -43,7 +44,7 @@ export class RouteLine {
       const to: Position = [lng, lat];
       const lengthM = this.ruler.distance(from, to);
       if (lengthM > 0) bearing = (this.ruler.bearing(from, to) + 360) % 360;
-      this.file({ from, to, startM: this.lengthM, lengthM, bearing });
+      this.segments.push({ from, to, startM: this.lengthM, lengthM, bearing });
       this.lengthM += lengthM;
       from = to;
     }
@@ -65,26 +66,27 @@ export class RouteLine {
     return [this.at(fromM), ...between, this.at(toM)];
   }
 
-  /** The nearest spot of each segment that passes within 80 m, and of some beyond that. */
+  /** The nearest spot of each segment that passes within 50 m, and of some beyond that. */
   spotsNear({ lat, lng }: Point): Spot[] {
-    const home = this.cellOf({ lat, lng });
-    const nearby = new Set<Segment>();
-    for (const row of NEIGHBOURS) {
-      for (const column of NEIGHBOURS) {
-        this.cells.get(home + row * CELLS_PER_ROW + column)?.forEach((each) => nearby.add(each));
-      }
-    }
-    return Array.from(nearby, (segment) => {
+    // Many lines are only measured, so the index waits until it is needed.
+    if (this.cells.size === 0) this.segments.forEach((segment) => this.file(segment));
+    return (this.cells.get(this.cellOf({ lat, lng })) ?? []).map((segment) => {
       const { t } = this.ruler.pointOnLine([segment.from, segment.to], [lng, lat]);
       return spotOn(segment, t * segment.lengthM);
     });
   }
 
   private file(segment: Segment): void {
-    this.segments.push(segment);
+    let filedIn: number | undefined;
     for (let intoM = 0; intoM < segment.lengthM + FILING_STEP_M; intoM += FILING_STEP_M) {
-      const cell = this.cellOf(spotOn(segment, Math.min(intoM, segment.lengthM)));
-      this.cells.set(cell, (this.cells.get(cell) ?? new Set<Segment>()).add(segment));
+      const home = this.cellOf(spotOn(segment, Math.min(intoM, segment.lengthM)));
+      if (home === filedIn) continue;
+      filedIn = home;
+      for (const offset of AROUND) {
+        const listed = this.cells.get(home + offset);
+        if (!listed) this.cells.set(home + offset, [segment]);
+        else if (listed[listed.length - 1] !== segment) listed.push(segment);
+      }
     }
   }
 

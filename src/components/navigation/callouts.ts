@@ -11,7 +11,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { secondsSlower, type Way } from '@/src/services/journey';
 
 /** Where along its own roads a route's callout may stand. */
-const SHARES = [0.5, 0.15, 0.85];
+const SHARES = [0.5, 0.3, 0.7];
 /** A callout is about this many times as wide as it is high. */
 const CALLOUT_SHAPE = 3;
 
