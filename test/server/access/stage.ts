@@ -22,7 +22,9 @@ function writePages() {
 
 export async function createStage() {
   const pagesDir = writePages();
-  const world = await createLedgerWorld({ pagesDir });
+  // Without it the server has no /metrics to check.
+  const environment = { METRICS_TOKEN: 'a token for the scraper' };
+  const world = await createLedgerWorld({ pagesDir, environment });
   const photo = await samplePhoto();
 
   async function hire() {
