@@ -37,3 +37,12 @@ CREATE UNLOGGED TABLE road_sightings (
   seen_at timestamptz NOT NULL,
   PRIMARY KEY (road, witness)
 );
+
+-- How long one vehicle's last few minutes of riding took, beside the usual. Also kept for minutes.
+CREATE UNLOGGED TABLE ride_paces (
+  witness text PRIMARY KEY,
+  zone_id text NOT NULL,
+  taken_s real NOT NULL,
+  usual_s real NOT NULL,
+  seen_at timestamptz NOT NULL
+);

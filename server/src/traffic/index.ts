@@ -1,7 +1,7 @@
 import type { App } from '../http';
 import { sweepTraffic } from './live/reports';
 
-export const WATCH_INTERVAL_S = 15;
+const WATCH_INTERVAL_S = 15;
 
 export function registerTraffic({ jobs, db, directions }: App): void {
   jobs.every('traffic.watch', WATCH_INTERVAL_S, async () => {

@@ -40,7 +40,8 @@ async function reportedSpeeds() {
 async function pass(minutes: number) {
   await world.db.run('DELETE FROM location_pings');
   await world.db.run(
-    `WITH older AS (UPDATE road_sightings SET seen_at = seen_at - $1::interval)
+    `WITH older AS (UPDATE road_sightings SET seen_at = seen_at - $1::interval),
+          paces AS (UPDATE ride_paces SET seen_at = seen_at - $1)
      UPDATE traffic_reports SET reported_at = reported_at - $1, expires_at = expires_at - $1`,
     [`${minutes} minutes`],
   );
@@ -135,6 +136,18 @@ describe('no jam comes of', async () => {
     }
     expect(await reportedSpeeds()).toEqual([]);
   });
+});
+
+test('when the whole fleet is slow, so are roads that nobody has ridden', async () => {
+  await pass(10);
+  const etaS = async (vehicle) =>
+    (await firstRoute(asker, AVENUE.east, AVENUE.west, `&vehicle=${vehicle}`)).durationS;
+  const [byCar, byBike] = [await etaS('car'), await etaS('bike')];
+  const elsewhere = lineOf(await firstRoute(asker, at(-14.5, 10), at(12.5, 10)));
+  await send(Array.from({ length: 10 }, () => ride(elsewhere, times(28, FLOWING / 2))));
+  await reportedSpeeds();
+  await expect.poll(() => etaS('car'), { interval: 100 }).toBeGreaterThan(byCar * 1.15);
+  expect(await etaS('bike')).toBe(byBike);
 });
 
 test("the demo's simulated riders make traffic appear", async ({ onTestFinished }) => {

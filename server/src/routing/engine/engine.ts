@@ -2,10 +2,11 @@ import { basename } from 'node:path';
 
 import type { Database } from '../../database';
 import { LiveTraffic } from '../../traffic/live/liveTraffic';
+import { ZonePace } from '../../traffic/live/pace';
 import { TrafficFile } from '../../traffic/live/trafficFile';
-import { ZoneClocks } from '../../traffic/usual/clocks';
 import { TripOutcomes } from '../../traffic/usual/outcomes';
 import { UsualSpeeds } from '../../traffic/usual/speeds';
+import { Zones } from '../../traffic/zones';
 import { engineConfig } from '../valhallaConfig';
 import { Valhalla } from './valhalla';
 
@@ -14,9 +15,10 @@ export interface Engine {
   db: Database;
   graphVersion: string;
   valhalla: Valhalla;
-  clocks: ZoneClocks;
+  zones: Zones;
   usual: UsualSpeeds;
   outcomes: TripOutcomes;
+  pace: ZonePace;
   live: LiveTraffic;
   nowMs: () => number;
   /** Reads what has changed. Gives the marks of the roads whose traffic is now notably different. */
@@ -35,21 +37,23 @@ export async function openEngine(setup: EngineSetup): Promise<Engine> {
   const { db, graphFolder, trafficFile, nowMs = Date.now } = setup;
   const file = await TrafficFile.create(trafficFile, graphFolder);
   const valhalla = new Valhalla(engineConfig(graphFolder, trafficFile));
-  const clocks = new ZoneClocks(db);
+  const zones = new Zones(db);
   const usual = new UsualSpeeds(db);
   const outcomes = new TripOutcomes(db);
+  const pace = new ZonePace(db);
   const live = new LiveTraffic(db, valhalla, file, (piece) =>
-    usual.secondsOn(piece, 'car', clocks.momentAt(piece, nowMs())),
+    usual.secondsOn(piece, 'car', zones.momentAt(piece, nowMs())),
   );
 
   async function catchUp(): Promise<number[]> {
-    await clocks.catchUp();
+    await zones.catchUp();
     await usual.catchUp();
     await outcomes.catchUp();
+    await pace.catchUp(nowMs());
     return live.catchUp(nowMs());
   }
 
   await catchUp();
   const graphVersion = basename(graphFolder);
-  return { db, graphVersion, valhalla, clocks, usual, outcomes, live, nowMs, catchUp };
+  return { db, graphVersion, valhalla, zones, usual, outcomes, pace, live, nowMs, catchUp };
 }

@@ -18,6 +18,8 @@ export interface Conditions {
   vehicle: Vehicle;
   moment: Moment;
   live: boolean;
+  /** How many times the usual time every road takes just now. */
+  pace: number;
 }
 
 export interface TimedPath extends Path {
@@ -36,7 +38,9 @@ export function conditionsFor(
   departAtMs = engine.nowMs(),
 ): Conditions {
   const live = Math.abs(departAtMs - engine.nowMs()) <= LIVE_WITHIN_MS;
-  return { vehicle, live, moment: engine.clocks.momentAt(place, departAtMs) };
+  const pace =
+    live && vehicle !== 'bike' ? engine.pace.factorIn(engine.zones.nearest(place).id) : 1;
+  return { vehicle, live, pace, moment: engine.zones.momentAt(place, departAtMs) };
 }
 
 export function totalS(path: TimedPath): number {
@@ -45,7 +49,7 @@ export function totalS(path: TimedPath): number {
 
 /** The one place where a way is given its time: usual speeds, with live traffic on top. */
 export function timePath(engine: Engine, path: Path, conditions: Conditions): TimedPath {
-  const { vehicle, moment, live } = conditions;
+  const { vehicle, moment, live, pace } = conditions;
   const leftS = path.line.points.map(() => 0);
   const levels: TimedPath['levels'] = [];
   let closures = '';
@@ -58,7 +62,7 @@ export function timePath(engine: Engine, path: Path, conditions: Conditions): Ti
       // Bikes pass a queue. For the others, Valhalla reports the slowed speed that it was fed.
       const queue = vehicle === 'bike' ? undefined : road;
       if (queue) piece.speed = queue.mapSpeed;
-      const usualS = engine.usual.secondsOn(piece, vehicle, moment);
+      const usualS = engine.usual.secondsOn(piece, vehicle, moment) * pace;
       seconds += queue ? queue.secondsOver(piece.lengthM, usualS) : usualS;
     }
     seconds += (path.turnsS[index] ?? 0) * UNLEARNED_FACTOR[vehicle];

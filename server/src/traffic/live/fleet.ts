@@ -2,10 +2,12 @@ import type { Point, Vehicle } from '@pannier/domain';
 
 import type { Sql } from '../../database';
 import type { Engine } from '../../routing/engine/engine';
-import { type Fix, matchTrail, tidyFixes } from '../matching';
+import { type Fix, type MatchedTrail, matchTrail, tidyFixes } from '../matching';
 import { pingsBetween } from '../pings';
+import { passagesOf } from '../usual/passages';
+import { type RidePace, savePaces } from './pace';
 import { SIGHTING_LIFE_S } from './reports';
-import { sightingsOf } from './sightings';
+import { sightingsOf, whileRiding } from './sightings';
 
 export const TRAIL_S = 300;
 /** Of a larger fleet, each round looks at a random sample. */
@@ -67,16 +69,9 @@ async function reportRoads(sql: Sql, roads: string[], now: Date): Promise<void> 
   );
 }
 
-/** Turns recent trails into live traffic. Seeing the same pings again changes nothing. */
-export async function observeTrails(engine: Engine, trails: Trail[]): Promise<void> {
-  const sightings: object[] = [];
-  for (const { witness, vehicle, fixes, errands } of trails) {
-    const matched = await matchTrail(engine, tidyFixes(fixes), vehicle);
-    for (const { edgeId, ...sighting } of matched ? sightingsOf(matched, errands) : []) {
-      sightings.push({ ...sighting, witness, road: `${engine.graphVersion} ${edgeId}` });
-    }
-  }
-  const seen = await engine.db.rows<{ road: string }>(
+/** Gives the roads of which something new was seen. */
+async function saveSightings(sql: Sql, sightings: object[]): Promise<string[]> {
+  const seen = await sql.rows<{ road: string }>(
     `INSERT INTO road_sightings (road, witness, lat, lng, heading, speed_kmh, seen_at)
      SELECT DISTINCT ON (road, witness)
             road, witness, lat, lng, heading, "speedKmh", to_timestamp("seenAtS")
@@ -89,8 +84,45 @@ export async function observeTrails(engine: Engine, trails: Trail[]): Promise<vo
      RETURNING road`,
     [JSON.stringify(sightings)],
   );
-  const roads = seen.map(({ road }) => road);
-  if (roads.length > 0) await reportRoads(engine.db, roads, new Date(engine.nowMs()));
+  return seen.map(({ road }) => road);
+}
+
+function paceOf(engine: Engine, { witness, vehicle }: Trail, riding: MatchedTrail): RidePace {
+  const start = riding.path.line.at(0);
+  const moment = engine.zones.momentAt(start, engine.nowMs());
+  const pace = { witness, zoneId: engine.zones.nearest(start).id, takenS: 0, usualS: 0 };
+  for (const { piece, takenS } of passagesOf(riding, moment)) {
+    pace.takenS += takenS;
+    pace.usualS += engine.usual.secondsOn(piece, vehicle, moment);
+  }
+  return pace;
+}
+
+/** Turns recent trails into live traffic. Seeing the same pings again adds no evidence. */
+export async function observeTrails(engine: Engine, trails: Trail[]): Promise<void> {
+  if (trails.length === 0) return;
+  const sightings: object[] = [];
+  const paces: RidePace[] = [];
+  for (const trail of trails) {
+    const matched = await matchTrail(engine, tidyFixes(trail.fixes), trail.vehicle);
+    if (!matched) continue;
+    const riding = whileRiding(matched, trail.errands);
+    paces.push(paceOf(engine, trail, riding));
+    for (const { edgeId, ...sighting } of sightingsOf(riding)) {
+      sightings.push({
+        ...sighting,
+        witness: trail.witness,
+        road: `${engine.graphVersion} ${edgeId}`,
+      });
+    }
+  }
+  const now = new Date(engine.nowMs());
+  await reportRoads(engine.db, await saveSightings(engine.db, sightings), now);
+  await savePaces(
+    engine.db,
+    paces.filter(({ usualS }) => usualS > 0),
+    now,
+  );
 }
 
 export async function watchFleet(engine: Engine): Promise<void> {

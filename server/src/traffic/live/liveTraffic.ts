@@ -12,7 +12,7 @@ import { RoadIndex } from './roadIndex';
 import type { TrafficFile } from './trafficFile';
 
 const ROAD_WITHIN_M = 60;
-const FADE_EVERY_MS = 5 * SECOND_MS;
+const FADE_EVERY_MS = 3 * SECOND_MS;
 /** Riders hear of a jam that comes or goes, or whose delay has changed by this factor. */
 const NOTABLE_CHANGE = 1.5;
 

@@ -54,7 +54,8 @@ export async function endReports(sql: Sql, ids: string[]): Promise<void> {
 /** An operator's ended report stays for a day, for an engine that was cut off when it was ended. */
 export async function sweepTraffic(sql: Sql): Promise<void> {
   await sql.run(
-    `WITH faded AS (DELETE FROM road_sightings WHERE seen_at < now() - $1 * interval '1 second')
+    `WITH sightings AS (DELETE FROM road_sightings WHERE seen_at < now() - $1 * interval '1 second'),
+          paces AS (DELETE FROM ride_paces WHERE seen_at < now() - $1 * interval '1 second')
      DELETE FROM traffic_reports
       WHERE expires_at < now() - CASE WHEN evidence IS NULL THEN interval '1 day' ELSE '10 min' END`,
     [SIGHTING_LIFE_S],

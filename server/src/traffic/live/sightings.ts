@@ -31,17 +31,29 @@ function speedBetween(from: PlacedFix, to: PlacedFix): number {
   return (to.alongM - from.alongM) / (to.atS - from.atS);
 }
 
-function movesOf(run: PlacedFix[], errands: Point[]): Move[] {
-  const isOnErrand = (fix: Point): boolean =>
-    errands.some((place) => distanceM(place, fix) < ERRAND_RADIUS_M);
+/** Cuts a trail wherever it may hold a stop of the rider's own. `errands` are their stores and doors. */
+export function whileRiding(trail: MatchedTrail, errands: Point[]): MatchedTrail {
+  const runs: PlacedFix[][] = [];
+  for (const run of trail.runs) {
+    let last: PlacedFix | undefined;
+    for (const fix of run) {
+      const isOnErrand = errands.some((place) => distanceM(place, fix) < ERRAND_RADIUS_M);
+      if (!last || fix.atS - last.atS > LONGEST_GAP_S) runs.push([]);
+      last = isOnErrand ? undefined : fix;
+      if (last) runs.at(-1)?.push(last);
+    }
+  }
+  return { ...trail, runs };
+}
+
+function movesOf(run: PlacedFix[]): Move[] {
   const moves = run.flatMap((from, index) => {
     const to = run[index + 1];
-    if (!to || to.atS - from.atS > LONGEST_GAP_S || !isBelievable(from, to)) return [];
+    if (!to || !isBelievable(from, to)) return [];
     const speed = speedBetween(from, to);
     // The wider look tells a twitch of the GPS from a move.
-    const isStanding =
-      Math.min(speed, speedBetween(run[index - 1] ?? from, run[index + 2] ?? to)) < STANDING_SPEED;
-    return isStanding || isOnErrand(from) || isOnErrand(to) ? [] : { from, to, speed };
+    const widerSpeed = speedBetween(run[index - 1] ?? from, run[index + 2] ?? to);
+    return Math.min(speed, widerSpeed) < STANDING_SPEED ? [] : { from, to, speed };
   });
   const [first, last] = [moves[0], moves.at(-1)];
   if (!first || !last || moves.length <= NEIGHBOURS) return [];
@@ -54,10 +66,10 @@ function movesOf(run: PlacedFix[], errands: Point[]): Move[] {
   });
 }
 
-/** How fast a vehicle rolled on each road of its trail. `errands` are its stores and doors. */
-export function sightingsOf({ path, edges, runs }: MatchedTrail, errands: Point[]): Sighting[] {
+/** How fast a vehicle rolled on each road of its trail. */
+export function sightingsOf({ path, edges, runs }: MatchedTrail): Sighting[] {
   const { line } = path;
-  const moves = runs.flatMap((run) => movesOf(run, errands));
+  const moves = runs.flatMap(movesOf);
   return edges.flatMap((edge) => {
     const startM = line.metresTo(edge.begin_shape_index);
     const endM = line.metresTo(edge.end_shape_index);

@@ -59,7 +59,7 @@ async function study(
   if (!start || fixes.length < FEWEST_FIXES) return 'too few fixes';
   if (fixes.every((fix) => distanceM(start, fix) < SHORTEST_TRIP_M)) return 'hardly moved';
   const matched = await matchTrail(engine, fixes, vehicle);
-  const moment = engine.clocks.momentAt(start, start.atS * SECOND_MS);
+  const moment = engine.zones.momentAt(start, start.atS * SECOND_MS);
   const passages = matched ? passagesOf(matched, moment) : [];
   if (passages.length === 0) return 'fits no roads on the map';
   return { passages, outcome: isJudged ? await judge(engine, fixes, vehicle) : undefined };

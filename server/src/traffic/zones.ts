@@ -1,7 +1,7 @@
 import { distanceM, MINUTE_MS, type Point } from '@pannier/domain';
 
-import type { Sql } from '../../database';
-import type { Moment } from './layers';
+import type { Sql } from '../database';
+import type { Moment } from './usual/layers';
 
 const DAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
@@ -26,27 +26,37 @@ function clockOf(timeZone: string): (atMs: number) => Moment {
   };
 }
 
-/** Tells the local time of the week at a place, by the time zone of the nearest zone. */
-export class ZoneClocks {
-  private zones: (Point & { timezone: string })[] = [];
+interface ZoneCentre extends Point {
+  id: string;
+  timezone: string;
+}
+
+const NO_ZONE: ZoneCentre = { id: '', timezone: 'UTC', lat: 0, lng: 0 };
+
+/** Tells which zone a place belongs to, and the time of the week there. */
+export class Zones {
+  private centres: ZoneCentre[] = [];
   private readonly clocks = new Map<string, (atMs: number) => Moment>();
 
   constructor(private readonly sql: Sql) {}
 
   async catchUp(): Promise<void> {
-    this.zones = await this.sql.rows(
-      'SELECT center_lat AS lat, center_lng AS lng, timezone FROM zones',
+    this.centres = await this.sql.rows(
+      'SELECT id, timezone, center_lat AS lat, center_lng AS lng FROM zones',
+    );
+  }
+
+  nearest(place: Point): ZoneCentre {
+    return this.centres.reduce(
+      (best, zone) => (distanceM(zone, place) < distanceM(best, place) ? zone : best),
+      this.centres[0] ?? NO_ZONE,
     );
   }
 
   momentAt(place: Point, atMs: number): Moment {
-    let nearest = { timezone: 'UTC', awayM: Infinity };
-    for (const zone of this.zones) {
-      const awayM = distanceM(zone, place);
-      if (awayM < nearest.awayM) nearest = { timezone: zone.timezone, awayM };
-    }
-    const clock = this.clocks.get(nearest.timezone) ?? clockOf(nearest.timezone);
-    this.clocks.set(nearest.timezone, clock);
+    const { timezone } = this.nearest(place);
+    const clock = this.clocks.get(timezone) ?? clockOf(timezone);
+    this.clocks.set(timezone, clock);
     return clock(atMs);
   }
 }
