@@ -33,9 +33,10 @@ async function vehicleOf(request: FastifyRequest): Promise<Vehicle> {
 /** A few bytes can draw a line round the world, so its length is checked before any work on it. */
 function readLine(polyline: string): RouteLine {
   const points = decodeLine(polyline);
-  const lengthM = points.reduce((sum, to, nth) => sum + distanceM(points[nth - 1] ?? to, to), 0);
+  const lengthM = (): number =>
+    points.reduce((sum, to, nth) => sum + distanceM(points[nth - 1] ?? to, to), 0);
   const isOnEarth = points.every((point) => pointSchema.safeParse(point).success);
-  if (points.length < 2 || !isOnEarth || lengthM > LONGEST_ROUTE_M) {
+  if (points.length < 2 || !isOnEarth || lengthM() > LONGEST_ROUTE_M) {
     throw new ApiError(400, 'invalid_request', 'polyline: this is not the line of a route.');
   }
   return new RouteLine(points);

@@ -130,6 +130,7 @@ describe('POST /route/traffic', () => {
     );
     for (const polyline of [
       encodeLine([STORE, STORE]),
+      'x'.repeat(9000),
       ...fc.sample(lines, { seed: 9, numRuns: 40 }),
     ]) {
       expect([200, 400, 422]).toContain((await car.post('/route/traffic', { polyline })).status);

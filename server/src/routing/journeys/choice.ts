@@ -2,7 +2,7 @@ import { distanceM, isActive, type RouteLine, stopsOf } from '@pannier/domain';
 
 import type { Sql } from '../../database';
 import { ApiError, notFound } from '../../http';
-import { holdOrder } from '../../orders';
+import { holdOrder, refusal } from '../../orders';
 import { belongsTo } from '../../orders/queries';
 import { roadMarks } from '../../traffic/grid';
 import { FARTHEST_FROM_ROAD_M } from '../valhallaConfig';
@@ -20,7 +20,7 @@ export async function chooseRoute(tx: Sql, chosen: ChosenRoute): Promise<void> {
   const { riderId, orderId, polyline, line } = chosen;
   const order = await holdOrder(tx, orderId);
   if (!belongsTo(riderId, order)) throw notFound('order');
-  if (!isActive(order.state)) throw new ApiError(409, 'order_ended', 'This order has ended.');
+  if (!isActive(order.state)) throw refusal('order_ended');
 
   // The phone may be a step ahead of the server, so the line's end says which stop is meant.
   const end = line.at(line.lengthM);
