@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { EmergencyButton } from '@/src/components/emergency';
 import { TopBarEndContext } from '@/src/components/layout';
+import { useRequestedScreen } from '@/src/hooks/useRequestedScreen';
 import { useSession, useSettings } from '@/src/store';
 
 import { ScreenCrash } from './ScreenCrash';
@@ -15,6 +16,7 @@ export function GuardedStack(): ReactElement | null {
   const { firstRun } = useSettings();
   const loading = status === 'loading';
   const signedIn = status === 'signedIn';
+  useRequestedScreen();
 
   useEffect(() => {
     if (!loading) hideSplash();

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadTickets } from '@/src/components/support';
 import { Icon, usePalette } from '@/src/components/ui';
 import { sizes, typeScale } from '@/src/design-system';
-import { useRequestedScreen } from '@/src/hooks/useRequestedScreen';
 
 type TabIcon = 'home' | 'time' | 'wallet' | 'chatbubbles' | 'person';
 
@@ -30,7 +29,6 @@ export function RiderTabs(): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const unreadTickets = useUnreadTickets();
-  useRequestedScreen();
   const { size, lineHeight, weight } = typeScale.caption;
   return (
     <Tabs
