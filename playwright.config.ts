@@ -9,11 +9,10 @@ const MAC_BROWSERS = ['Chromium', 'Google Chrome'].map(
 );
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const onPath = BROWSER_NAMES.flatMap((name) =>
-    PATH.split(delimiter).map((folder) => join(folder, name)),
-  );
-  const found = (CHROMIUM_PATH ? [CHROMIUM_PATH] : [...onPath, ...MAC_BROWSERS]).find(existsSync);
+  const given = process.env.CHROMIUM_PATH;
+  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const onPath = BROWSER_NAMES.flatMap((name) => folders.map((folder) => join(folder, name)));
+  const found = (given ? [given] : [...onPath, ...MAC_BROWSERS]).find(existsSync);
   if (found) return found;
   throw new Error('Install Chromium, or set CHROMIUM_PATH to its program file.');
 }

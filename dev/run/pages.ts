@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { build, type Rolldown } from 'vite';
@@ -6,6 +7,7 @@ import { ROOT } from '../paths';
 
 /** Builds a Vite project now and after each edit, until the result is called. */
 export async function watchPages(project: string, outDir: string): Promise<() => Promise<void>> {
+  await rm(outDir, { recursive: true, force: true });
   const watcher = (await build({
     root: join(ROOT, project),
     logLevel: 'error',

@@ -19,6 +19,8 @@ async function writeCompressedCopies(path: string): Promise<void> {
 export function precompress(): Plugin {
   return {
     name: 'precompress',
+    // It would add seconds to every rebuild in development.
+    apply: ({ build }) => !build?.watch,
     async writeBundle({ dir = '' }, bundle) {
       const names = Object.keys(bundle).filter((name) => TEXT_FILE.test(name));
       await Promise.all(names.map((name) => writeCompressedCopies(join(dir, name))));

@@ -9,7 +9,7 @@ import { useScene } from './scene';
 const FIX_EVERY_MS = 250;
 export const NEAR_M = 300;
 export const STRAY_M = 120;
-export const PACES = [1, 8, 25] as const;
+export const PACES = [1, 10, 25] as const;
 
 export interface Ride {
   riding: boolean;

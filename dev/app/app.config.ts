@@ -1,0 +1,16 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from '../../package.json';
+
+// No native project is built from this entry, so it needs none of the root's plugins.
+const config: ExpoConfig = {
+  name: 'Pannier',
+  slug: 'pannier',
+  scheme: 'pannier',
+  version,
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+};
+
+export default config;
