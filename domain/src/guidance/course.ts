@@ -2,13 +2,19 @@ import { decodeLine } from '../routing/line';
 import type { Route, RouteStep, TrafficLevel } from '../routing/route';
 import { countStartedBy, RouteLine } from './routeLine';
 
+export interface Circling {
+  /** How far the exit points from the way in, in degrees clockwise. */
+  exitAngle: number;
+  clockwise: boolean;
+}
+
 export interface CourseStep extends RouteStep {
   /** Metres from the route's start to this turn. */
   startM: number;
   /** Seconds from this turn to the route's end. */
   toEndS: number;
-  /** On a roundabout, how far its exit points from the way in, in degrees clockwise. */
-  exitAngle?: number;
+  /** Set on a roundabout. */
+  circling?: Circling;
 }
 
 /** A route made ready to be followed. */
@@ -43,6 +49,14 @@ const SLIP_ROAD_M = 25;
 const SOON_AFTER_M = 80;
 const ARRIVED_M = 25;
 
+function circlingOf(line: RouteLine, entryM: number, exitM: number): Circling {
+  const turned = (fromM: number, toM: number): number =>
+    ((line.at(toM).bearing - line.at(fromM).bearing + 540) % 360) - 180;
+  // A short arc may be drawn straight. Its entry then bends against the circle.
+  const curve = turned(entryM, (entryM + exitM) / 2) || -turned(entryM - SLIP_ROAD_M, entryM);
+  return { exitAngle: turned(entryM - SLIP_ROAD_M, exitM + SLIP_ROAD_M), clockwise: curve > 0 };
+}
+
 export function prepareCourse(route: Route): Course {
   const line = new RouteLine(decodeLine(route.polyline));
   let toEndS = route.steps.reduce((sum, step) => sum + step.durationS, 0);
@@ -50,9 +64,7 @@ export function prepareCourse(route: Route): Course {
     const placed: CourseStep = { ...step, startM: line.metresTo(step.pointIndex), toEndS };
     if (step.turn === 'roundabout') {
       const exitM = line.metresTo(route.steps[index + 1]?.pointIndex ?? step.pointIndex);
-      const turned =
-        line.at(exitM + SLIP_ROAD_M).bearing - line.at(placed.startM - SLIP_ROAD_M).bearing;
-      placed.exitAngle = ((turned + 540) % 360) - 180;
+      placed.circling = circlingOf(line, placed.startM, exitM);
     }
     toEndS -= step.durationS;
     return placed;

@@ -21,8 +21,8 @@ export interface Spot extends Point {
 }
 
 // A segment is filed at every step along it, in that cell and the eight around it. So each cell
-// lists every segment that comes within 50 m of it.
-const CELL_M = 56;
+// lists every segment that comes within 60 m of it.
+const CELL_M = 66;
 const FILING_STEP_M = 10;
 const CELLS_PER_ROW = 2 ** 20;
 const AROUND = [-CELLS_PER_ROW, 0, CELLS_PER_ROW].flatMap((row) => [row - 1, row, row + 1]);
@@ -66,7 +66,7 @@ export class RouteLine {
     return [this.at(fromM), ...between, this.at(toM)];
   }
 
-  /** The nearest spot of each segment that passes within 50 m, and of some beyond that. */
+  /** The nearest spot of each segment that passes within 60 m, and of some beyond that. */
   spotsNear({ lat, lng }: Point): Spot[] {
     // Many lines are only measured, so the index waits until it is needed.
     if (this.cells.size === 0) this.segments.forEach((segment) => this.file(segment));

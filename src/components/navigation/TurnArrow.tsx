@@ -7,7 +7,7 @@ import { Icon, type TextColor, usePalette } from '@/src/components/ui';
 import { type Dot, GRID, RING, roundaboutShape, TURN_SHAPES } from './turnShapes';
 
 const STROKE = 6;
-const ROUNDABOUT_STROKE = 4;
+const ROUNDABOUT_STROKE = 5;
 
 /** A bar with round ends. It is placed by a transform, which is not rounded to whole pixels. */
 function bar([x1, y1]: Dot, [x2, y2]: Dot, thickness: number): ViewStyle {
@@ -33,6 +33,7 @@ const RING_STYLE: ViewStyle = {
   height: RING_SIZE,
   borderRadius: RING_SIZE / 2,
   borderWidth: ROUNDABOUT_STROKE,
+  opacity: 0.3,
 };
 
 interface TurnArrowProps {
@@ -43,14 +44,14 @@ interface TurnArrowProps {
 
 /** Drawn from plain views, since the icon font has no turn arrows. */
 export const TurnArrow = memo(function TurnArrow({
-  step: { turn, exitAngle = 0 },
+  step: { turn, circling = { exitAngle: 0, clockwise: false } },
   size,
   color,
 }: TurnArrowProps): ReactElement {
   const ink = usePalette()[color];
   if (turn === 'arrive') return <Icon name="location" size={size} color={color} />;
   const round = turn === 'roundabout';
-  const bars = (round ? roundaboutShape(exitAngle) : TURN_SHAPES[turn]).flatMap((path) =>
+  const bars = (round ? roundaboutShape(circling) : TURN_SHAPES[turn]).flatMap((path) =>
     path
       .slice(1)
       .map((dot, index) => bar(path[index] ?? dot, dot, round ? ROUNDABOUT_STROKE : STROKE)),

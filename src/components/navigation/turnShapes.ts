@@ -1,4 +1,4 @@
-import type { Turn } from '@pannier/domain';
+import type { Circling, Turn } from '@pannier/domain';
 
 /** A place in a square of `GRID` units, from its top left. */
 export type Dot = readonly [x: number, y: number];
@@ -56,13 +56,13 @@ export const TURN_SHAPES: Record<Exclude<Turn, 'arrive' | 'roundabout'>, Dot[][]
   uturn_left: mirrored(around),
 };
 
-export const RING = { center: [24, 24] as Dot, radius: 9 };
+export const RING = { center: [24, 24] as Dot, radius: 10 };
 
-/** The road into a roundabout, and the arrow out of it. */
-export function roundaboutShape(exitAngle: number): Dot[][] {
-  // An exit that leads straight back would be drawn over the road in.
-  const degrees = Math.max(-135, Math.min(135, Math.round(exitAngle / 45) * 45));
-  const outward = (radius: number): Dot => dotAt(RING.center, radius, degrees - 90);
-  const wayIn = [RING.radius, 22].map((radius) => dotAt(RING.center, radius, 90));
-  return [wayIn, ...arrow([outward(RING.radius)], outward(24), 8)];
+/** The way into a roundabout, round it and out. */
+export function roundaboutShape({ exitAngle, clockwise }: Circling): Dot[][] {
+  const eighths = Math.round(exitAngle / 45);
+  // An exit that leads straight back would be drawn over the road in, so it stops one short.
+  const exit = 45 * (Math.abs(eighths) < 4 ? eighths : clockwise ? 3 : -3) - 90;
+  const round = arc(RING.center, RING.radius, clockwise ? -270 : 90, exit);
+  return arrow([dotAt(RING.center, 22, 90), ...round], dotAt(RING.center, 26, exit), 8);
 }

@@ -79,5 +79,8 @@ test('a roundabout knows which way its exit points', () => {
   ]);
   const [depart, enter, , , leave, arrive] = around.steps;
   const steps = [depart, { ...enter, turn: 'roundabout' as const, exit: 3 }, leave, arrive];
-  expect(guidanceAt(prepareCourse({ ...around, steps }), 0).next.exitAngle).toBeCloseTo(-90, 0);
+  expect(guidanceAt(prepareCourse({ ...around, steps }), 0).next.circling).toEqual({
+    exitAngle: expect.closeTo(-90, 0),
+    clockwise: false,
+  });
 });
