@@ -20,8 +20,9 @@ export function signedPost(url: string, secret: string): SignedPost {
         'webhook-timestamp': String(Math.floor(now.getTime() / 1000)),
         'webhook-signature': webhook.sign(id, now, body),
       },
-      // A redirect could lead the request out of TLS.
-      redirect: 'error',
+      // A redirect could lead the request out of TLS. With 'error', Node's fetch can lose its signal
+      // to the garbage collector, and then waits on a stalled body.
+      redirect: 'manual',
       signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS),
     });
     const text = await response.text();
