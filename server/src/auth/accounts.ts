@@ -38,10 +38,11 @@ export async function issuePasswordCode(tx: Sql, accountId: string): Promise<str
 
 /** Signs the account out and stops it from signing in. */
 export async function disableAccount(tx: Sql, accountId: string): Promise<void> {
-  await signOut(tx, accountId);
+  // Signing in also locks the account before its session.
   await tx.run('UPDATE accounts SET disabled_at = coalesce(disabled_at, now()) WHERE id = $1', [
     accountId,
   ]);
+  await signOut(tx, accountId);
 }
 
 export async function enableAccount(tx: Sql, accountId: string): Promise<void> {

@@ -15,6 +15,8 @@ export function connectionConfig(url: string): pg.ClientConfig {
   return {
     application_name: 'pannier',
     ...config,
+    // Times are read in this one spelling, whatever the database's own defaults are.
+    options: `${config.options ?? ''} -c TimeZone=UTC -c DateStyle=ISO`,
     ssl: config.ssl ?? remote,
     keepAlive: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,

@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 import { connectionConfig } from './connection';
+import { isLostLink } from './faults';
 
 /** Runs plain SQL. Columns come back in camelCase, and times as ISO 8601 strings. */
 export interface Sql {
@@ -21,6 +22,10 @@ export interface Database extends Sql {
 }
 
 const STATEMENT_TIMEOUT_MS = 15_000;
+// A few requests that wait on a stalled transaction's rows would otherwise fill the pool.
+const LOCK_TIMEOUT_MS = 3000;
+// Frees the rows of a server that was cut off without a word.
+const IDLE_TRANSACTION_MS = 10_000;
 
 const { INT8, NUMERIC, DATE, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
@@ -60,9 +65,9 @@ export function openDatabase(url: string, poolSize: number): Database {
     max: poolSize,
     types,
     statement_timeout: STATEMENT_TIMEOUT_MS,
-    // A link that dies silently must hold neither this caller nor the database's locks for long.
+    lock_timeout: LOCK_TIMEOUT_MS,
     query_timeout: STATEMENT_TIMEOUT_MS + 1000,
-    idle_in_transaction_session_timeout: 2 * STATEMENT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_MS,
   });
   // A broken connection fails its own query and leaves the pool; unheard, it would end the process.
   const ignore = (): void => undefined;
@@ -79,7 +84,8 @@ export function openDatabase(url: string, poolSize: number): Database {
         await client.query('COMMIT');
         return result;
       } catch (error) {
-        await client.query('ROLLBACK').catch(() => (broken = true));
+        broken = isLostLink(error as Error);
+        if (!broken) await client.query('ROLLBACK').catch(() => (broken = true));
         throw error;
       } finally {
         client.release(broken);

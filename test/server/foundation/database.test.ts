@@ -1,0 +1,80 @@
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+
+import { startSession } from '../../../server/src/auth/sessions';
+import { openDatabase } from '../../../server/src/database';
+import { openDatabaseLink } from '../../stand-ins/databaseLink';
+import { clientOf, createWorld, now, openSocket, startServer } from '../harness';
+
+const world = await createWorld();
+const link = await openDatabaseLink(world.databaseUrl);
+afterAll(() => world.close().finally(link.close));
+
+function openPool(url: string) {
+  const db = openDatabase(url, 1);
+  onTestFinished(db.close);
+  return db;
+}
+
+test('a server that is cut off answers 503, signs nobody out and comes back', async () => {
+  const server = await startServer(link.url);
+  onTestFinished(server.stop);
+  const { token } = await world.rider();
+  link.cut('reset');
+  const reply = await clientOf(server, token).get('/me');
+  expect(reply).toMatchObject({ status: 503, headers: { 'retry-after': expect.any(String) } });
+  expect((await clientOf(server).get('/health/ready')).status).toBe(503);
+  expect(await (await openSocket(server, { token })).closed).toBe(1013);
+  link.mend();
+  await expect.poll(async () => (await clientOf(server, token).get('/me')).status).toBe(200);
+});
+
+test('a transaction on a silent link ends after one timeout', async () => {
+  const ownLink = await openDatabaseLink(world.databaseUrl);
+  onTestFinished(ownLink.close);
+  onTestFinished(() => void vi.useRealTimers());
+  const stalled = openPool(ownLink.url).transaction(async (tx) => {
+    ownLink.cut('silence');
+    vi.useFakeTimers({ toFake: ['setTimeout'] });
+    const query = tx.run('SELECT');
+    vi.advanceTimersByTime(20_000);
+    await query;
+  });
+  await expect(stalled).rejects.toThrow('timeout');
+});
+
+test('a step that waits on a stalled dispatcher gives up its connection, and can be repeated', async () => {
+  const rider = await world.rider();
+  const { id } = await world.orderAt('accepted', rider);
+  const step = { state: 'at_store', at: now() };
+  const send = () => rider.post(`/orders/${id}/state`, step, { 'idempotency-key': 'one tap' });
+  await world.db.transaction(async (dispatcher) => {
+    await dispatcher.run('SELECT FROM orders WHERE id = $1 FOR UPDATE', [id]);
+    expect((await send()).status).toBe(503);
+  });
+  expect((await send()).body.state).toBe('at_store');
+});
+
+test('a sign-in that meets a deletion ends in no deadlock and no session', async () => {
+  const rider = await world.rider();
+  const waiting = `SELECT FROM pg_stat_activity
+                    WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  const [deletion] = await world.db.transaction(async (signIn) => {
+    await signIn.run('SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE', [rider.id]);
+    const request = rider.post('/deletion');
+    await expect.poll(() => world.db.run(waiting)).toBeGreaterThan(0);
+    await startSession(signIn, rider.id);
+    return [request];
+  });
+  expect((await deletion).status).toBe(200);
+  expect(await world.db.run('SELECT FROM sessions WHERE account_id = $1', [rider.id])).toBe(0);
+});
+
+test("times read the same whatever the database's own zone and date style are", async () => {
+  const name = new URL(world.databaseUrl).pathname.slice(1);
+  await world.db.run(`ALTER DATABASE ${name} SET TimeZone = 'Europe/Paris'`);
+  await world.db.run(`ALTER DATABASE ${name} SET DateStyle = 'German'`);
+  const read = await openPool(world.databaseUrl).one(
+    `SELECT at, to_json(at) AS in_json FROM CAST('1900-01-02Z' AS timestamptz) at`,
+  );
+  expect(read).toEqual({ at: '1900-01-02T00:00:00.000Z', inJson: '1900-01-02T00:00:00+00:00' });
+});
