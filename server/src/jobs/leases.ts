@@ -35,18 +35,25 @@ export function claimDueJobs(sql: Sql, room: Map<string, number>): Promise<Job[]
   );
 }
 
-/** Frees a job to run in `delayS`, unless it was scheduled anew while it ran. */
+/**
+ * Frees a job to run in `delayS`, unless it was scheduled anew while it ran. The rest of its lane
+ * waits as long, so that no claim has to pass over all that an outage holds up.
+ */
 export async function releaseJob(
   sql: Sql,
   job: Job,
   { delayS, failed }: { delayS: number; failed: boolean },
 ): Promise<void> {
   await sql.run(
-    `UPDATE jobs
-        SET leased_until = NULL,
-            attempts = CASE WHEN $4 THEN attempts ELSE 0 END,
-            run_at = CASE WHEN revision = $2 THEN now() + $3 * interval '1 second' ELSE run_at END
-      WHERE id = $1`,
+    `WITH freed AS (
+       UPDATE jobs
+          SET leased_until = NULL,
+              attempts = CASE WHEN $4 THEN attempts ELSE 0 END,
+              run_at = CASE WHEN revision = $2 THEN now() + $3 * interval '1 second' ELSE run_at END
+        WHERE id = $1 RETURNING lane, run_at
+     )
+     UPDATE jobs SET run_at = greatest(jobs.run_at, freed.run_at)
+       FROM freed WHERE jobs.lane = freed.lane AND id > $1`,
     [job.id, job.revision, delayS, failed],
   );
 }
