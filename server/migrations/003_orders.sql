@@ -57,6 +57,7 @@ CREATE TABLE orders (
 CREATE INDEX orders_open_offers ON orders (zone_id, offer_expires_at)
   WHERE state = 'offered' AND rider_id IS NULL;
 CREATE INDEX orders_under_way ON orders (rider_id) WHERE ended_at IS NULL;
+CREATE INDEX orders_ended ON orders (rider_id, ended_at, id) WHERE ended_at IS NOT NULL;
 
 CREATE TABLE status_events (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,

@@ -34,13 +34,17 @@ BEGIN
   );
 END $$;
 
+-- By the law of cosines: squaring a tiny difference, as haversines do, is an error in PostgreSQL.
+CREATE FUNCTION metres_between(lat1 float8, lng1 float8, lat2 float8, lng2 float8) RETURNS float8
+  LANGUAGE sql IMMUTABLE
+  RETURN 6371009 * acos(greatest(-1,
+    cosd(lat2 - lat1) - cosd(lat1) * cosd(lat2) * (1 - cosd(lng2 - lng1))
+  ));
+
 CREATE FUNCTION nearest_zone(lat double precision, lng double precision) RETURNS text
   LANGUAGE sql STABLE
   RETURN (
-    SELECT id FROM zones
-     ORDER BY sind((center_lat - lat) / 2) ^ 2
-              + cosd(lat) * cosd(center_lat) * sind((center_lng - lng) / 2) ^ 2, id
-     LIMIT 1
+    SELECT id FROM zones ORDER BY metres_between(lat, lng, center_lat, center_lng), id LIMIT 1
   );
 
 CREATE FUNCTION check_currency(candidate orders) RETURNS void LANGUAGE plpgsql AS $$

@@ -42,13 +42,6 @@ CREATE TRIGGER notice_order_step AFTER UPDATE ON orders
   WHEN (NEW.state <> OLD.state AND NEW.state IN ('picked_up', 'near_customer', 'delivered'))
   EXECUTE FUNCTION notice_order_step();
 
--- By the law of cosines: squaring a tiny difference, as haversines do, is an error in PostgreSQL.
-CREATE FUNCTION metres_between(lat1 float8, lng1 float8, lat2 float8, lng2 float8) RETURNS float8
-  LANGUAGE sql IMMUTABLE
-  RETURN 6371009 * acos(greatest(-1,
-    cosd(lat2 - lat1) - cosd(lat1) * cosd(lat2) * (1 - cosd(lng2 - lng1))
-  ));
-
 -- The 500 m rule commits with its ping. The 3-minute rule needs a route, so the server judges it.
 CREATE FUNCTION notice_rider_nearby() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

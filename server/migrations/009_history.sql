@@ -9,7 +9,5 @@ CREATE FUNCTION within_days(moment timestamptz, first_day date, last_day date, t
      AND moment < (last_day + interval '27 hours') AT TIME ZONE timezone
      AND local_day(moment, timezone) BETWEEN first_day AND last_day;
 
-CREATE INDEX orders_delivered ON orders (rider_id, ended_at, id) WHERE state = 'delivered';
-
 CREATE TRIGGER announce_history AFTER INSERT OR UPDATE OR DELETE ON ratings
   FOR EACH ROW EXECUTE FUNCTION announce('history', 'rider_id');

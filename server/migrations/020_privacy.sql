@@ -18,4 +18,5 @@ CREATE INDEX agent_actions_left_over ON agent_actions (id)
 CREATE INDEX photos_age ON photos (created_at);
 CREATE INDEX photos_rider ON photos (rider_id);
 CREATE INDEX stored_replies_age ON stored_replies (created_at);
+CREATE INDEX stored_replies_account ON stored_replies (account_id);
 CREATE INDEX stored_replies_order ON stored_replies (order_id) WHERE order_id IS NOT NULL;
