@@ -29,7 +29,7 @@ export interface StreetBlock extends Road {
   bridge?: boolean;
 }
 
-export const ROUNDABOUT_NAME = 'Place de l’Étoile';
+const ROUNDABOUT_NAME = 'Place de l’Étoile';
 const ROUNDABOUT_RADIUS = 0.27;
 const SHARE_OF_LANES_LEFT_OUT = 0.3;
 const SPEED_LIMITS = {

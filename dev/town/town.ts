@@ -9,8 +9,8 @@ import { CENTER, locate } from './ground';
 import { layLandscape } from './landscape';
 import { encodeOsmPbf } from './pbf';
 import type { Places } from './places';
-import { between, ROUNDABOUT, TOWN_NAME, TURN_BAN } from './plan';
-import { layStreets, ROUNDABOUT_NAME, STREET_BLOCKS, type StreetBlock } from './streets';
+import { between, TOWN_NAME, TURN_BAN } from './plan';
+import { layStreets, STREET_BLOCKS, type StreetBlock } from './streets';
 import { Survey } from './survey';
 
 export const TOWN: Places = {
@@ -37,8 +37,6 @@ export const TOWN_STREETS: TownStreet[] = STREET_BLOCKS.map(({ from, to, ...stre
   middle: locate(between(from, to, 0.5)),
   to: locate(to),
 }));
-
-export const TOWN_ROUNDABOUT = { name: ROUNDABOUT_NAME, ...locate(ROUNDABOUT) };
 
 /** The junction `via`, with a point half a block before and after the banned turn. */
 export const TOWN_TURN_BAN = {
