@@ -1,8 +1,8 @@
-import { doneSchema, orderSchema, STATE_LABELS, type Step } from '@pannier/domain';
+import { doneSchema, hasEnded, orderSchema, STATE_LABELS, type Step } from '@pannier/domain';
 
 import { refreshOrders } from '../api/refresh';
 import { defineQueuedCall, orderLane } from '../queue';
-import { orderLost, ordersReceived } from '../slices/ordersSlice';
+import { orderLost, ordersReceived, versionSeen } from '../slices/ordersSlice';
 
 const NO_LONGER_THE_RIDERS = ['order_cancelled', 'order_withdrawn', 'order_ended', 'not_found'];
 
@@ -28,9 +28,12 @@ export const queuedSteps = defineQueuedCall({
       : { url: `/orders/${orderId}/state`, body: { ...tap, state } }),
   }),
   onSent: (order) => (dispatch, getState) => {
-    // A repeat gets the first reply, which may show an order that has since ended.
-    if (!getState().orders.lastNews[order.id]) void dispatch(refreshOrders());
-    dispatch(ordersReceived({ orders: [order] }));
+    if (getState().orders.known[order.id] || hasEnded(order.state)) {
+      return dispatch(ordersReceived({ orders: [order] }));
+    }
+    // A repeat gets the first reply, which may show an order that has since been cancelled.
+    dispatch(versionSeen(order));
+    return dispatch(refreshOrders());
   },
   onRefused:
     ({ code }, { orderId }) =>

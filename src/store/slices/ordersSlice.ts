@@ -86,6 +86,10 @@ export const ordersSlice = createSlice({
       const order = state.known[payload.orderId];
       if (order?.state === 'offered') drop(state, order, { expired: payload.expired });
     },
+    /** Rules out older news of an order, without saying that it is still the rider's. */
+    versionSeen({ lastNews }, { payload: { id, version } }: PayloadAction<Order>) {
+      if (version > (lastNews[id]?.version ?? 0)) lastNews[id] = { version, count: 0 };
+    },
     orderLost(state, { payload }: PayloadAction<string>) {
       const order = state.known[payload];
       if (order) drop(state, order);
@@ -108,6 +112,7 @@ export const {
   ordersListed,
   offerGone,
   orderLost,
+  versionSeen,
   ordersRanked,
   acceptStarted,
   acceptSettled,

@@ -15,7 +15,7 @@ import {
 
 import { inMinutes, PIN, Refusal } from '../../stand-ins/memoryServer';
 import { setUp, startHeadless } from '../harness/headless';
-import { outcomeOf, pass } from './rider';
+import { carrying, outcomeOf, pass, waiting } from './rider';
 
 const shownState = (phone, id) => selectOrder(phone.state(), id)?.state;
 
@@ -148,6 +148,21 @@ describe('an order that ends', () => {
     const everything = phone.storage.text() + JSON.stringify(phone.state());
     expect(everything).not.toMatch(/Camille|Rue de la Paix|Ring twice|48\.86913/);
     expect(phone.camera.keptNames()).toEqual([]);
+  });
+
+  test('is not brought back by the repeated reply to an earlier step', async () => {
+    const { server, phone, id } = await carrying('accepted');
+    server.socket.drop();
+    phone.signal.fate = (line) => (line.endsWith('/state') ? 'reply lost' : 'delivered');
+    await phone.dispatch(takeStep(id, 'at_store'));
+    await pass();
+    server.cancel(id);
+    await pass(MINUTE_MS);
+
+    phone.signal.fate = (line) => (line.endsWith('/state') ? 'delivered' : 'request lost');
+    await phone.launch();
+    await pass();
+    expect([waiting(phone), shownState(phone, id)]).toEqual([[], undefined]);
   });
 
   test.each(['up', 'silent'])('by cancellation is explained with the socket %s', async (state) => {

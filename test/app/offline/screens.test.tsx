@@ -38,7 +38,8 @@ test('a quiet line counts the waiting work, opens its list, and goes once all is
   expect(screen.getAllByText(/ · Marché Rivoli$/)).toHaveLength(2);
 
   phone.signal.connected = true;
-  await press('Try now');
+  fireEvent.press(screen.getByRole('button', { name: 'Try now' }));
+  await pass();
   expect(screen.getByText('Everything has been sent.')).toBeOnTheScreen();
   expect(screen.queryByText(/waiting to send/)).toBeNull();
 });
