@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button, Icon, Text } from '@/src/components/ui';
-import { corners } from '@/src/design-system';
 
 interface PhotoFrameProps {
   uri: string | undefined;
@@ -27,13 +26,16 @@ export function PhotoFrame({ uri, busy, onRetake }: PhotoFrameProps): ReactEleme
   }
   return (
     <View className="gap-2">
-      <Image
-        source={{ uri }}
-        accessible
-        accessibilityLabel="Your photo of the delivery"
-        cachePolicy="none"
-        style={{ aspectRatio: 4 / 3, borderRadius: corners.card }}
-      />
+      <View className="overflow-hidden rounded-card bg-fill">
+        <Image
+          source={{ uri }}
+          accessible
+          accessibilityLabel="Your photo of the delivery"
+          cachePolicy="none"
+          contentFit="contain"
+          style={{ aspectRatio: 4 / 3 }}
+        />
+      </View>
       <Button
         label="Retake photo"
         icon="camera-outline"
