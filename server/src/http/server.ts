@@ -26,7 +26,7 @@ export type App = FastifyInstance<
   ZodTypeProvider
 >;
 
-export const idParamsSchema = z.object({ id: idSchema });
+export const idParamsSchema = z.object({ id: idSchema.toLowerCase() });
 
 const MAX_BODY_BYTES = 256 * 1024;
 // Long enough for a photo over a weak signal.

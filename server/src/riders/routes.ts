@@ -1,7 +1,7 @@
 import { deviceSchema, DONE, doneSchema, dutySchema, riderSchema } from '@pannier/domain';
 
 import { caller } from '../auth';
-import { ApiError, type App, writeOnce } from '../http';
+import { ApiError, type App, callOnce, writeOnce } from '../http';
 import { setDuty } from './duty';
 import { readRider } from './queries';
 
@@ -41,8 +41,10 @@ export function registerRiderRoutes(app: App): void {
     async (request) => {
       const { push } = app.gateways;
       if (!push) throw new ApiError(409, 'push_unavailable', 'Push notifications are not set up.');
-      await push.registerDevice(caller(request).accountId, request.body);
-      return DONE;
+      return callOnce(request, async () => {
+        await push.registerDevice(caller(request).accountId, request.body);
+        return DONE;
+      });
     },
   );
 }

@@ -14,7 +14,14 @@ import { caller } from '../auth';
 import { type App, idParamsSchema, writeOnce } from '../http';
 import { startThread, writeInThread } from './chat';
 import { reportIssue } from './issues';
-import { checkMayRead, linkableOrders, messagesAfter, readTicket, ticketsOfRider } from './tickets';
+import {
+  checkMayRead,
+  linkableOrders,
+  messagesAfter,
+  readMessage,
+  readTicket,
+  ticketsOfRider,
+} from './tickets';
 
 const LISTED_TICKETS = 100;
 
@@ -96,12 +103,14 @@ export function registerTicketRoutes(app: App): void {
         response: { 200: messageSchema },
       },
     },
-    // Its clientId makes a repeat harmless, and no stored reply keeps a copy of the text.
-    (request) =>
-      app.db.transaction(async (tx) => {
+    async (request) => {
+      // The stored reply holds only the id: erasure would not find a copy of the text.
+      const messageId = await writeOnce(request, async (tx) => {
         const stored = await writeInThread(tx, caller(request), request.params.id, request.body);
-        return stored.message;
-      }),
+        return stored.message.id;
+      });
+      return readMessage(app.db, request.params.id, messageId);
+    },
   );
 
   app.post(

@@ -6,7 +6,7 @@ import { type RelayCall, relayCallSchema } from '@pannier/domain';
 import { caller } from '../auth';
 import type { Sql } from '../database';
 import type { CallRequest } from '../gateways';
-import { ApiError, type App, idempotencyKey, idParamsSchema, notFound, writeOnce } from '../http';
+import { ApiError, type App, callOnce, idempotencyKey, idParamsSchema, notFound } from '../http';
 import { refusal } from '../orders/refusals';
 import { toE164 } from '../phoneNumbers';
 
@@ -62,10 +62,12 @@ export function registerCalls(app: App): void {
         response: { 200: relayCallSchema },
       },
     },
-    async (request) => {
-      const call = await callFor(app.db, caller(request).accountId, request.params.id);
-      const relay = await askRelay(app, idempotencyKey(request) ?? randomUUID(), call);
-      return writeOnce(request, async () => relay, call.orderId);
+    (request) => {
+      async function connect(): Promise<RelayCall> {
+        const call = await callFor(app.db, caller(request).accountId, request.params.id);
+        return askRelay(app, idempotencyKey(request) ?? randomUUID(), call);
+      }
+      return callOnce(request, connect, request.params.id);
     },
   );
 }

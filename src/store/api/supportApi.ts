@@ -11,7 +11,7 @@ import {
   ticketSchema,
 } from '@pannier/domain';
 
-import { ignoreFailure, toFailure } from '../failure';
+import { ignoreFailure, isRefusal, toFailure } from '../failure';
 import type { AppDispatch, AppThunk, RootState } from '../store';
 import { keptThread, messagesReceived, selectTickets, ticketsReceived } from '../support';
 import { api } from './api';
@@ -67,7 +67,10 @@ function postForTicket(url: string, body: object): AppThunk<Promise<Ticket>> {
     unanswered.set(attempt, idempotencyKey);
     const ticket = await dispatch(
       callServer({ url, method: 'POST', body, reply: ticketSchema, idempotencyKey }),
-    );
+    ).catch((error: unknown) => {
+      if (isRefusal(toFailure(error))) unanswered.delete(attempt);
+      throw error;
+    });
     unanswered.delete(attempt);
     dispatch(ticketsReceived([ticket]));
     return ticket;

@@ -102,6 +102,13 @@ export const MESSAGE_COLUMNS = `
   (SELECT split_part(display_name, ' ', 1) FROM agents
     WHERE agents.id = support_messages.agent_id) AS agent_name`;
 
+export function readMessage(sql: Sql, ticketId: string, messageId: number): Promise<Message> {
+  return sql.one(
+    `SELECT ${MESSAGE_COLUMNS} FROM support_messages WHERE ticket_id = $1 AND id = $2`,
+    [ticketId, messageId],
+  );
+}
+
 export async function messagesAfter(
   sql: Sql,
   ticketId: string,
@@ -120,9 +127,10 @@ export function linkableOrders(sql: Sql, riderId: string): Promise<LinkableOrder
   return sql.rows(
     `SELECT id, store_name, accepted_at,
             CASE WHEN rider_id = $1 AND state <> 'offered' THEN state ELSE 'cancelled' END AS state
-       FROM (SELECT order_id AS id, max(corrected_at) AS accepted_at FROM status_events
-              WHERE rider_id = $1 AND state = 'accepted'
-              GROUP BY order_id ORDER BY accepted_at DESC LIMIT $2) latest
+       FROM (SELECT order_id AS id, max(corrected_at) AS accepted_at
+               FROM (SELECT * FROM status_events WHERE rider_id = $1 AND state = 'accepted'
+                      ORDER BY corrected_at DESC LIMIT $2) acceptances
+              GROUP BY order_id) latest
        JOIN orders USING (id)
       ORDER BY accepted_at DESC`,
     [riderId, LINKABLE_ORDERS],
