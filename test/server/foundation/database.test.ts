@@ -42,7 +42,7 @@ test('a transaction on a silent link ends after one timeout', async () => {
   await expect(stalled).rejects.toThrow('timeout');
 });
 
-test('a step that waits on a stalled dispatcher gives up its connection, and can be repeated', async () => {
+test('a stalled dispatcher makes a step give up its connection, and holds up no alert', async () => {
   const rider = await world.rider();
   const { id } = await world.orderAt('accepted', rider);
   const step = { state: 'at_store', at: now() };
@@ -50,6 +50,7 @@ test('a step that waits on a stalled dispatcher gives up its connection, and can
   await world.db.transaction(async (dispatcher) => {
     await dispatcher.run('SELECT FROM orders WHERE id = $1 FOR UPDATE', [id]);
     expect((await send()).status).toBe(503);
+    expect((await rider.post('/emergency', { at: now() })).status).toBe(200);
   });
   expect((await send()).body.state).toBe('at_store');
 });

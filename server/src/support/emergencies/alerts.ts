@@ -25,11 +25,12 @@ interface Situation {
   lastSighting: Sighting | null;
 }
 
+/** An order that the dispatcher has locked is left out, since linking it would make the alert wait. */
 function readSituation(sql: Sql, riderId: string): Promise<Situation> {
   return sql.one(
     `SELECT now(), created_at,
             (SELECT id FROM orders WHERE rider_id = $1 AND ended_at IS NULL AND is_active(state)
-              ORDER BY due_at LIMIT 1) AS active_order_id,
+              ORDER BY due_at LIMIT 1 FOR KEY SHARE SKIP LOCKED) AS active_order_id,
             (SELECT json_build_object('lat', lat, 'lng', lng, 'at', at) FROM rider_positions
               WHERE rider_id = $1 AND lat IS NOT NULL) AS last_sighting
        FROM riders WHERE id = $1`,
