@@ -75,7 +75,7 @@ CREATE TABLE status_events (
 );
 
 CREATE INDEX status_events_order ON status_events (order_id, id);
-CREATE INDEX status_events_rider ON status_events (rider_id);
+CREATE INDEX status_events_rider ON status_events (rider_id, corrected_at, id);
 
 -- Who has seen the current offer of an order, and who declined it.
 CREATE TABLE offer_replies (
