@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { riderSchema } from '../accounts';
 import { idSchema, instantSchema, pointSchema } from '../common';
+import { payoutSchema } from '../money';
 import { orderSchema, orderStateSchema, timelineEntrySchema } from '../orders';
 import { agentActionKindSchema } from './actions';
 import { inboxTicketSchema } from './inbox';
@@ -68,17 +69,7 @@ export const caseFileSchema = z.object({
   rider: riderSchema.extend({ phone: z.string().nullable() }),
   balance: z.number(),
   /** The payout that the ticket is about. The provider knows it by its id. */
-  payout: z
-    .object({
-      id: idSchema,
-      amount: z.number(),
-      fee: z.number(),
-      status: z.enum(['requested', 'processing', 'paid', 'failed']),
-      providerRef: z.string().nullable(),
-      failureReason: z.string().nullable(),
-      requestedAt: instantSchema,
-    })
-    .nullable(),
+  payout: payoutSchema.omit({ currency: true, settledAt: true }).nullable(),
   /** The rider's latest position. Agents see it only until the ticket is closed. */
   position: sightingSchema.nullable(),
   /** The position that came with an emergency alert. */

@@ -5,7 +5,7 @@ import { registerOrderRoutes } from './routes';
 
 export { checkPin, completeDelivery } from './proof';
 export { belongsTo, onceAccepted } from './queries';
-export { refusal } from './refusals';
+export { refusal, whyEnded } from './refusals';
 export * from './rows';
 export { moveOrder } from './steps';
 

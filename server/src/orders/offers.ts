@@ -4,7 +4,7 @@ import type { Sql } from '../database';
 import { type ApiError, notFound } from '../http';
 import { type HeldRider, holdRider } from '../riders';
 import { belongsTo, isOfferedTo, onceAccepted } from './queries';
-import { refusal } from './refusals';
+import { refusal, whyEnded } from './refusals';
 import { holdOrder, type OrderRow } from './rows';
 import { moveOrder } from './steps';
 
@@ -34,7 +34,7 @@ export async function acceptOffer(tx: Sql, riderId: string, orderId: string): Pr
   const order = await holdOrder(tx, orderId);
   if (belongsTo(riderId, order)) {
     if (!order.endedAt) return;
-    throw refusal(order.state === 'cancelled' ? 'order_cancelled' : 'order_ended');
+    throw refusal(whyEnded(order.state));
   }
   const rider = await holdRider(tx, riderId);
   if (!(await isOfferedTo(tx, riderId, orderId))) throw await whyUnavailable(tx, rider, order);

@@ -1,4 +1,4 @@
-import { MAX_ACTIVE_ORDERS } from '@pannier/domain';
+import { MAX_ACTIVE_ORDERS, type OrderState } from '@pannier/domain';
 
 import { ApiError } from '../http';
 
@@ -18,6 +18,10 @@ const MESSAGES = {
 } as const;
 
 export type RefusalCode = keyof typeof MESSAGES;
+
+export function whyEnded(state: OrderState): RefusalCode {
+  return state === 'cancelled' ? 'order_cancelled' : 'order_ended';
+}
 
 /** The order is not in a state that allows what the rider asked for. */
 export function refusal(code: RefusalCode): ApiError {

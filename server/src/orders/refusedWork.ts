@@ -4,7 +4,7 @@ import type { Sql } from '../database';
 import { ApiError, notFound } from '../http';
 import { savePhoto } from '../photos';
 import { onceAccepted } from './queries';
-import { holdOrder } from './rows';
+import { holdOrder, type OrderRow } from './rows';
 
 // Far more than one order has steps; it bounds the photos that one rider can store.
 const MAX_REPORTS_PER_ORDER = 50;
@@ -16,8 +16,14 @@ export interface RefusedWorkReport extends RefusedWork {
 }
 
 /** Keeps a step of a held order once, however often it is reported. A repeat may add its photo. */
-export async function keepRefusedWork(tx: Sql, report: RefusedWorkReport): Promise<void> {
-  const { orderId, riderId, state, reason, at, lat, lng, note, jpeg } = report;
+export async function keepRefusedWork(
+  tx: Sql,
+  order: OrderRow,
+  report: RefusedWorkReport,
+): Promise<void> {
+  const { orderId, riderId, state, reason, at } = report;
+  // A phone that syncs late must not bring back the door of a customer who has been erased.
+  const { lat, lng, note, jpeg } = order.customerErasedAt ? {} : report;
   const kept = await tx.first<{ id: string; photoId: string | null }>(
     `INSERT INTO refused_work (order_id, rider_id, state, reason, at, lat, lng, note)
      SELECT $1, $2, $3, $4, $5, $6, $7, nullif($8, '')
@@ -39,7 +45,7 @@ export async function keepRefusedWork(tx: Sql, report: RefusedWorkReport): Promi
 
 /** The phone hands over work that it had to take out of its queue. */
 export async function reportRefusedWork(tx: Sql, report: RefusedWorkReport): Promise<void> {
-  await holdOrder(tx, report.orderId);
+  const order = await holdOrder(tx, report.orderId);
   if (!(await onceAccepted(tx, report.riderId, report.orderId))) throw notFound('order');
-  await keepRefusedWork(tx, report);
+  await keepRefusedWork(tx, order, report);
 }

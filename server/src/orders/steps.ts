@@ -3,7 +3,7 @@ import { canMove, type OrderState, type Step, type Tap, trustedTime } from '@pan
 import type { Sql } from '../database';
 import { type ApiError, notFound } from '../http';
 import { belongsTo, isOfferedTo, onceAccepted } from './queries';
-import { refusal, type RefusalCode } from './refusals';
+import { refusal, type RefusalCode, whyEnded } from './refusals';
 import { keepRefusedWork } from './refusedWork';
 import { holdOrder, type OrderRow } from './rows';
 
@@ -41,8 +41,7 @@ export interface StepAttempt extends Step {
 
 function whyTooLate(riderId: string, order: OrderRow): RefusalCode | undefined {
   if (!belongsTo(riderId, order)) return 'order_withdrawn';
-  if (order.state === 'cancelled') return 'order_cancelled';
-  return order.endedAt ? 'order_ended' : undefined;
+  return order.endedAt ? whyEnded(order.state) : undefined;
 }
 
 /**
@@ -63,7 +62,7 @@ export async function attemptStep(
   }
   const reason = whyTooLate(riderId, order);
   if (reason) {
-    await keepRefusedWork(tx, { ...attempt, reason });
+    await keepRefusedWork(tx, order, { ...attempt, reason });
     return refusal(reason);
   }
   if (!canMove(order.state, state)) throw refusal('step_out_of_order');

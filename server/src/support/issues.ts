@@ -9,7 +9,7 @@ import {
 
 import type { Sql } from '../database';
 import { ApiError, notFound } from '../http';
-import { belongsTo, holdOrder, type OrderRow, refusal } from '../orders';
+import { belongsTo, holdOrder, type OrderRow, refusal, whyEnded } from '../orders';
 import { startCustomerWait } from '../tracking';
 import { addMessage, type HeldTicket, openTicket } from './tickets';
 
@@ -55,7 +55,7 @@ export async function reportIssue(
 ): Promise<string> {
   const order = await holdOrder(tx, orderId);
   if (!belongsTo(riderId, order)) throw notFound('order');
-  if (order.endedAt) throw refusal(order.state === 'cancelled' ? 'order_cancelled' : 'order_ended');
+  if (order.endedAt) throw refusal(whyEnded(order.state));
   const ticket = await openTicket(tx, {
     riderId,
     orderId,

@@ -202,6 +202,18 @@ describe("a customer's erasure", () => {
     expect(history.summary).toMatchObject({ count: 1, averageRating: 4 });
   });
 
+  test('also holds for work that a phone sends afterwards', async () => {
+    const rider = await world.rider();
+    const { id, trackingToken } = await world.orderAt('near_customer', rider);
+    await db.run(`UPDATE orders SET state = 'cancelled' WHERE id = $1`, [id]);
+    await ok(stranger.post(`/tracking/${trackingToken}/erasure`));
+    const proof = { orderId: id, at: now(), lat: 48.1, lng: 2.1, note: 'By the red door' };
+    await rider.post('/proof', photoForm(proof, await samplePhoto()));
+    expect(await db.rows('SELECT * FROM refused_work WHERE order_id = $1', [id])).toMatchObject([
+      { state: 'delivered', lat: null, lng: null, note: null, photoId: null },
+    ]);
+  });
+
   test('by their id covers all their orders, once none is under way', async () => {
     const rider = await world.rider();
     const customer = { customer_id: 'MarkerRegular', customer_first_name: 'MarkerRegularName' };
