@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import type { Sql } from '../database';
+import { batched, type Sql } from '../database';
 import { ApiError } from '../http';
 
 const MAX_INPUT_PIXELS = 52_000_000;
@@ -13,8 +13,7 @@ sharp.unblock({
 });
 sharp.cache(false);
 
-/** An upright JPEG of bounded size, without the metadata that says where it was taken. */
-export async function reencodePhoto(upload: Buffer): Promise<Buffer> {
+async function reencode([upload]: Buffer[]): Promise<Buffer> {
   try {
     return await sharp(upload, { limitInputPixels: MAX_INPUT_PIXELS, failOn: 'error' })
       .autoOrient()
@@ -24,6 +23,16 @@ export async function reencodePhoto(upload: Buffer): Promise<Buffer> {
   } catch {
     throw new ApiError(422, 'bad_photo', 'This photo could not be read. Take another one.');
   }
+}
+
+// Password hashes and host names need the same four threads, and one image can take seconds.
+const queues = [batched(reencode, 1), batched(reencode, 1)] as const;
+let turn: 0 | 1 = 0;
+
+/** An upright JPEG of bounded size, without the metadata that says where it was taken. */
+export function reencodePhoto(upload: Buffer): Promise<Buffer> {
+  turn = turn === 0 ? 1 : 0;
+  return queues[turn](upload);
 }
 
 export async function savePhoto(

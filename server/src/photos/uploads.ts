@@ -13,8 +13,7 @@ declare module 'fastify' {
 }
 
 function numberFromForm(field: unknown): unknown {
-  if (typeof field !== 'string') return field;
-  return field.trim() === '' ? undefined : Number(field);
+  return typeof field === 'string' && field.trim() ? Number(field) : field;
 }
 
 /** Added to the body's schema of a route that takes a photo, where numbers arrive as text. */
@@ -32,7 +31,9 @@ async function readForm(request: FastifyRequest): Promise<void> {
   const fields = new Map<string, unknown>();
   try {
     for await (const part of request.parts()) {
-      fields.set(part.fieldname, part.type === 'file' ? await part.toBuffer() : part.value);
+      const value = part.type === 'file' ? await part.toBuffer() : part.value;
+      // A field left empty counts as absent.
+      if (typeof value !== 'string' || value.trim()) fields.set(part.fieldname, value);
     }
   } catch (error) {
     if ((error as FastifyError).statusCode === 413) throw error;

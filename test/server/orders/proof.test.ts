@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
 
+import { reencodePhoto } from '../../../server/src/photos';
 import { createWorld, inMinutes, now, photoForm, samplePhoto } from '../harness';
 
 const world = await createWorld();
@@ -111,6 +112,21 @@ describe('proof by photo', () => {
     const { rider, order, sendPhoto } = await atTheDoor();
     expect((await sendPhoto(upload)).status).toBe(status);
     expect((await rider.get(`/orders/${order.id}`)).body.state).toBe('near_customer');
+  });
+
+  test('may come with empty fields', async () => {
+    const { sendPhoto } = await atTheDoor();
+    const reply = await sendPhoto(undefined, { pin: '', correctedAt: '', lat: ' ' });
+    expect(reply.body.state).toBe('delivered');
+  });
+
+  test('never takes all the threads that sign-in also needs', async () => {
+    const photo = await samplePhoto({ width: 2000, height: 2000 });
+    const work = Array.from({ length: 5 }, () => reencodePhoto(photo));
+    await new Promise(setImmediate);
+    const { queue, process } = sharp.counters();
+    await Promise.all(work);
+    expect(queue + process).toBeLessThanOrEqual(2);
   });
 
   test('is kept for support when the order was cancelled meanwhile', async () => {
