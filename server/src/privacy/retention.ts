@@ -28,6 +28,19 @@ function deleteExpired(
   );
 }
 
+/** An order that the dispatcher left as an offer would never end, and so keep its customer. */
+function cancelForgottenOffers(db: Database, days: number): Promise<number> {
+  return db.run(
+    `UPDATE orders SET state = 'cancelled', ended_at = offer_expires_at WHERE id IN (
+       SELECT id FROM orders
+        WHERE state = 'offered' AND rider_id IS NULL
+          AND greatest(offer_expires_at, due_at) < now() - $1 * interval '1 day'
+        LIMIT $2 FOR UPDATE SKIP LOCKED
+     )`,
+    [days, ROWS_PER_PASS],
+  );
+}
+
 function eraseOldCustomers(db: Database, days: number): Promise<number> {
   return db.transaction(async (tx) => {
     const orders = await tx.rows<{ id: string }>(
@@ -79,6 +92,7 @@ export async function applyRetention(db: Database, settings: Settings): Promise<
     await db.run(
       'UPDATE agent_actions SET reason = NULL WHERE ticket_id IS NULL AND reason IS NOT NULL',
     ),
+    await cancelForgottenOffers(db, CUSTOMER_RETENTION_DAYS),
     await eraseOldCustomers(db, CUSTOMER_RETENTION_DAYS),
     await deleteOldLedger(db, settings.LEDGER_RETENTION_YEARS),
   ];

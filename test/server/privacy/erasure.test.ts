@@ -261,6 +261,16 @@ describe('retention', () => {
     expect((await ok(old.rider.get('/tickets'))).tickets).toEqual([]);
   });
 
+  test('ends and erases an offer that the dispatcher forgot, but not one that is yet to be due', async () => {
+    const longAgo = '2020-01-01T00:00:00Z';
+    const forgotten = await world.order({ offer_expires_at: longAgo, due_at: longAgo });
+    const heldBack = await world.order({ offer_expires_at: longAgo });
+    await applyRetention(db, world.server.app.settings);
+    const rowOf = ({ id }) => db.one('SELECT state, customer_id FROM orders WHERE id = $1', [id]);
+    expect(await rowOf(forgotten)).toEqual({ state: 'cancelled', customerId: 'erased' });
+    expect(await rowOf(heldBack)).toEqual({ state: 'offered', customerId: heldBack.customerId });
+  });
+
   test("removes an erased rider's ledger after its years, unless they are still owed money", async () => {
     const [paid, owed] = [await world.rider(), await world.rider()];
     provider.modeFor.set(owed.id, 'fail');
