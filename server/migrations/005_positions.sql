@@ -56,12 +56,13 @@ END $$;
 SELECT make_ping_day(utc_day(now()) + ahead) FROM generate_series(-3, 0) ahead;
 
 -- A fix from a fast clock takes the time of its receipt, so the key cannot tell when it is resent.
+-- A phone resends only its latest batch, so the search ends a little beyond the largest one.
 CREATE FUNCTION is_repeated_ping(rider uuid, sent_at timestamptz) RETURNS boolean
   LANGUAGE plpgsql STABLE AS $$
 BEGIN
-  RETURN EXISTS (
-    SELECT FROM location_pings
-     WHERE rider_id = rider AND at = sent_at
-       AND corrected_at BETWEEN now() - interval '1 hour' AND now()
+  RETURN sent_at IN (
+    SELECT at FROM location_pings
+     WHERE rider_id = rider AND corrected_at BETWEEN now() - interval '1 hour' AND now()
+     ORDER BY corrected_at DESC LIMIT 600
   );
 END $$;
