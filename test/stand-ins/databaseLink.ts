@@ -3,7 +3,7 @@ import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 
 import { connectionConfig } from '../../server/src/database';
 
-// PostgreSQL would keep a silent session for hours, and run out of connections.
+// When PostgreSQL's keep-alive probes would give up. On loopback the kernel answers them all.
 const FORGET_SILENT_AFTER_MS = 40_000;
 
 /** After `silence` neither end hears anything again, not even that the other has hung up. */

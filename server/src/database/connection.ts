@@ -4,6 +4,15 @@ import { parseIntoClientConfig } from 'pg-connection-string';
 import { isThisHost } from '../settings';
 
 const CONNECT_TIMEOUT_MS = 5000;
+const SESSION_SETTINGS = [
+  // Times are read in this one spelling, whatever the database's own defaults are.
+  'TimeZone=UTC',
+  'DateStyle=ISO',
+  // A vanished server would otherwise keep its connections, and any migration lock, for two hours.
+  'tcp_keepalives_idle=25',
+  'tcp_keepalives_interval=5',
+  'tcp_keepalives_count=3',
+];
 
 /** How every client reaches PostgreSQL: over TLS, unless it is on this host. */
 export function connectionConfig(url: string): pg.ClientConfig {
@@ -15,8 +24,7 @@ export function connectionConfig(url: string): pg.ClientConfig {
   return {
     application_name: 'pannier',
     ...config,
-    // Times are read in this one spelling, whatever the database's own defaults are.
-    options: `${config.options ?? ''} -c TimeZone=UTC -c DateStyle=ISO`,
+    options: [config.options, ...SESSION_SETTINGS].join(' -c '),
     ssl: config.ssl ?? remote,
     keepAlive: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
