@@ -5,7 +5,7 @@ import { idSchema, instantSchema, pointSchema } from '../common';
 export const vehicleSchema = z.enum(['bike', 'motorbike', 'car']);
 export type Vehicle = z.infer<typeof vehicleSchema>;
 
-export const zoneSchema = z.object({
+const zoneSchema = z.object({
   id: z.string(),
   name: z.string(),
   center: pointSchema,

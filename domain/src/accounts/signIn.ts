@@ -11,7 +11,7 @@ export const LOCK_S = 15 * 60;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
 
-export const roleSchema = z.enum(['rider', 'agent']);
+const roleSchema = z.enum(['rider', 'agent']);
 export type Role = z.infer<typeof roleSchema>;
 
 const passwordSchema = z

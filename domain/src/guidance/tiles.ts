@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 /** The base map's vector tiles, each at `/tiles/{version}/{z}/{x}/{y}`. */
-export const tilesetSchema = z.object({
+const tilesetSchema = z.object({
   version: z.string(),
   minZoom: z.number(),
   maxZoom: z.number(),

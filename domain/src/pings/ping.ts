@@ -16,7 +16,7 @@ export function isUsableAccuracy(accuracyM: number | null | undefined): boolean 
 }
 
 /** Phones report an unknown heading or speed as null or as a negative number. */
-export const pingSchema = pointSchema.extend({
+const pingSchema = pointSchema.extend({
   heading: z.number().nullish(),
   /** Metres a second. */
   speed: z.number().nullish(),

@@ -25,7 +25,7 @@ export const clientEventSchema = z.discriminatedUnion('type', [
 export type ClientEvent = z.infer<typeof clientEventSchema>;
 
 /** What every socket receives. */
-export const connectionEventSchema = z.discriminatedUnion('type', [
+const connectionEventSchema = z.discriminatedUnion('type', [
   // Events flow from here on: fetch what came before. Sent again after any gap on the server.
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('pong') }),

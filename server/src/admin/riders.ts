@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { createAccount, type NewAccount } from '../auth';
 import type { Sql } from '../database';
 import { toE164 } from '../phoneNumbers';
+import { isShortenedNumber } from './csv';
 import { emailField, nameField } from './fields';
 import { type Roster, SIGN_IN_STATE } from './roster';
 
@@ -26,7 +27,7 @@ const VEHICLE_WORDS = new Map<string, Vehicle>([
 
 /** Digits that a spreadsheet may have taken for a number. */
 const digitsField = textSchema(200).refine(
-  (typed) => !/^\d([.,]\d+)?e\+\d+$/i.test(typed),
+  (typed) => !isShortenedNumber(typed),
   'was shortened by a spreadsheet: format the column as text and type it again',
 );
 

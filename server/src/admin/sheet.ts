@@ -1,13 +1,11 @@
-import { readFile, stat } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
 
-import { parse } from 'csv-parse/sync';
 import type * as z from 'zod';
 
+import { hasExtraCells, readCsv } from './csv';
 import { fieldLabel, isRequired, type TypedValues } from './fields';
 
 const MAX_FILE_MB = 10;
-const MAX_ROWS_ABOVE_HEADER = 30;
-const SEPARATORS = [',', ';', '\t', '|'];
 
 /** Other headings that people give a column, as `headingKey` spells them. */
 const SYNONYMS = new Map([
@@ -40,24 +38,11 @@ function headingKey(heading: string): string {
   return SYNONYMS.get(key) ?? key;
 }
 
-function readCells(bytes: Buffer, delimiter: string, firstRows?: number): string[][] {
-  return parse(bytes, {
-    delimiter,
-    bom: true,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    ltrim: true,
-    // While the separator is a guess, a row that does not parse only shows it to be the wrong one.
-    ...(firstRows && { to: firstRows, skip_records_with_error: true }),
-  });
-}
-
 function rowFault(cells: string[], columns: number): string | undefined {
   if (cells.some((cell) => cell.includes('\uFFFD'))) {
     return 'has letters that are not UTF-8: save the file as "CSV UTF-8"';
   }
-  if (cells.slice(columns).some((cell) => cell.trim())) {
+  if (hasExtraCells(cells, columns)) {
     return 'has more cells than the header: put quotes around a value that holds the separator';
   }
   return undefined;
@@ -68,7 +53,6 @@ export async function readSheet(file: string, fields: z.ZodObject): Promise<Shee
   if ((await stat(file)).size > MAX_FILE_MB * 1024 * 1024) {
     throw new Error(`${file} is larger than ${MAX_FILE_MB} MB: split it.`);
   }
-  const bytes = await readFile(file);
   const names = Object.keys(fields.shape);
   const required = names.filter((name) => isRequired(fields.shape[name]));
   const fieldOf = (heading: string): string | undefined =>
@@ -76,14 +60,12 @@ export async function readSheet(file: string, fields: z.ZodObject): Promise<Shee
   const isHeader = (cells: string[]): boolean =>
     required.every((name) => cells.some((cell) => fieldOf(cell) === name));
 
-  const separator = SEPARATORS.find((guess) =>
-    readCells(bytes, guess, MAX_ROWS_ABOVE_HEADER).some(isHeader),
-  );
-  if (!separator) {
+  const csv = await readCsv(file, isHeader);
+  if (!csv) {
     const wanted = required.map(fieldLabel).join(', ');
     throw new Error(`${file} has no header row with the columns ${wanted}. Is it CSV in UTF-8?`);
   }
-  const lines = readCells(bytes, separator);
+  const lines: string[][] = await csv.toArray();
   const headerIndex = lines.findIndex(isHeader);
   const headings = lines[headerIndex] ?? [];
   const columns = headings.map(fieldOf);
