@@ -39,6 +39,9 @@ async function followTraffic(engine: Engine): Promise<never> {
   }
 }
 
+// Ctrl-C reaches this process too, but the server ends it once its requests are answered.
+process.on('SIGINT', () => undefined);
+
 // The server is gone, and cannot tidy up.
 process.on('disconnect', () => {
   rmSync(trafficFile, { force: true });

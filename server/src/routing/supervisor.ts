@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { App } from '../http';
@@ -110,6 +111,8 @@ export class EngineSupervisor {
     if (engine === this.serving) this.serving = undefined;
     if (engine !== this.newest || this.stopped) return;
     this.app.log.error('the routing engine ended, and will be started again');
+    // DATA_DIR may be emptied at any time.
+    if (!existsSync(graphFolder) && !this.keeper?.building) this.keeper?.refresh();
     await sleep(this.restartMs, undefined, { ref: false });
     this.restartMs = Math.min(this.restartMs * 2, SLOWEST_RESTART_MS);
     if (engine === this.newest) await this.launch(graphFolder);

@@ -1,21 +1,23 @@
-import type { App } from '../http';
+import { ApiError, type App } from '../http';
 import { sweepTraffic } from './live/reports';
 
 const WATCH_INTERVAL_S = 15;
+const LEARNING_AT_ONCE = 1;
+
+/** An engine that is busy or restarting is no failure of the job's. */
+function tryLater(error: unknown): { againInS: number } | undefined {
+  if (!(error instanceof ApiError)) throw error;
+  return error.code === 'no_map' ? undefined : { againInS: WATCH_INTERVAL_S };
+}
 
 export function registerTraffic({ jobs, db, directions }: App): void {
   jobs.every('traffic.watch', WATCH_INTERVAL_S, async () => {
     await sweepTraffic(db);
-    if (directions.status() === 'up') await directions.ask('watchFleet', undefined);
+    return directions.ask('watchFleet', undefined).catch(tryLater);
   });
-
   jobs.handle(
     'traffic.learn',
-    async ({ key }) => {
-      const status = directions.status();
-      if (status === 'no_map' || status === 'broken_map') return;
-      await directions.ask('learnFromRide', Number(key));
-    },
-    1,
+    ({ key }) => directions.ask('learnFromRide', Number(key)).catch(tryLater),
+    LEARNING_AT_ONCE,
   );
 }

@@ -2,8 +2,7 @@ import { distanceM, isActive, type RouteLine, stopsOf } from '@pannier/domain';
 
 import type { Sql } from '../../database';
 import { ApiError, notFound } from '../../http';
-import { holdOrder, refusal } from '../../orders';
-import { belongsTo } from '../../orders/queries';
+import { belongsTo, holdOrder, refusal } from '../../orders';
 import { roadMarks } from '../../traffic/grid';
 import { FARTHEST_FROM_ROAD_M } from '../valhallaConfig';
 import { JOURNEY_FORMAT } from './plan';

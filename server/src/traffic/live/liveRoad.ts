@@ -18,12 +18,13 @@ export class LiveRoad {
   readonly middle: Piece;
   readonly reports = new Map<string, Report>();
   level: TrafficLevel | undefined;
-  closed = false;
+  /** The speed that an operator has set, if any. */
+  operatorKmh: number | undefined;
   /** How many times its usual time it now takes. */
   slowdown = 1;
   private speed = 0;
-  /** How far the fleet's speed is believed over the usual one. An operator's is beyond doubt. */
-  private trust: number | undefined = 0;
+  /** How far the fleet's speed is believed over the usual one. */
+  private trust = 0;
 
   constructor({ edge_id, edge_info, edge }: LocatedEdge) {
     const points = decodeLine(edge_info.shape);
@@ -33,6 +34,10 @@ export class LiveRoad {
     this.middle = { ...this.line.at(this.line.lengthM / 2), lengthM: 1, speed: this.mapSpeed };
   }
 
+  get closed(): boolean {
+    return this.operatorKmh === 0;
+  }
+
   metresFrom(point: Point): number {
     return Math.min(...this.line.spotsNear(point).map((spot) => distanceM(spot, point)));
   }
@@ -40,7 +45,7 @@ export class LiveRoad {
   secondsOver(metres: number, usualS: number): number {
     if (this.speed === 0) return usualS;
     const liveS = metres / this.speed;
-    if (this.trust === undefined) return liveS;
+    if (this.operatorKmh) return liveS;
     // Sightings leave out time spent standing, so they cannot show a road to be quicker than usual.
     return usualS + this.trust * Math.max(0, liveS - usualS);
   }
@@ -52,9 +57,9 @@ export class LiveRoad {
       if (Date.parse(report.expiresAt) <= nowMs) this.reports.delete(report.id);
       else if (!deciding || outranks(report, deciding)) deciding = report;
     }
-    this.closed = deciding?.speedKmh === 0;
+    this.operatorKmh = deciding?.evidence === null ? deciding.speedKmh : undefined;
     this.speed = (deciding?.speedKmh ?? 0) * KMH;
-    this.trust = deciding && trustIn(deciding, nowMs);
+    this.trust = deciding ? trustIn(deciding, nowMs) : 0;
     const pace = this.secondsOver(1, usualPace);
     this.slowdown = pace / usualPace;
     const shown = this.closed ? 0 : Math.max(this.speed, 1 / pace);
@@ -70,8 +75,8 @@ function outranks(report: Report, other: Report): boolean {
   return lead === 0 ? report.reportedAt > other.reportedAt : lead > 0;
 }
 
-function trustIn({ evidence, reportedAt, expiresAt }: Report, nowMs: number): number | undefined {
-  if (evidence === null) return undefined;
+function trustIn({ evidence, reportedAt, expiresAt }: Report, nowMs: number): number {
+  if (evidence === null) return 1;
   const endMs = Date.parse(expiresAt);
   const left = evidence * Math.min(1, (endMs - nowMs) / (endMs - Date.parse(reportedAt)));
   return left / (left + USUAL_SPEED_EVIDENCE);

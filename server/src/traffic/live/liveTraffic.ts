@@ -43,7 +43,7 @@ export class LiveTraffic {
   private readonly roads = new Map<number, LiveRoad>();
   private readonly roadsByReport = new Map<string, LiveRoad[]>();
   private readonly closed = new Set<LiveRoad>();
-  private readonly lastTold = new WeakMap<LiveRoad, Pick<LiveRoad, 'closed' | 'slowdown'>>();
+  private readonly lastTold = new WeakMap<LiveRoad, Pick<LiveRoad, 'operatorKmh' | 'slowdown'>>();
   private readonly index = new RoadIndex();
   private fadedAtMs = 0;
 
@@ -113,11 +113,12 @@ export class LiveTraffic {
 
   /** A road that is slow every day is no news, and each message costs its riders mobile data. */
   private isNews(road: LiveRoad): boolean {
-    const told = this.lastTold.get(road) ?? { closed: false, slowdown: 1 };
+    const told = this.lastTold.get(road) ?? { operatorKmh: undefined, slowdown: 1 };
     const change = Math.max(road.slowdown / told.slowdown, told.slowdown / road.slowdown);
     const hasCleared = road.slowdown === 1 && told.slowdown !== 1;
-    if (road.closed === told.closed && change < NOTABLE_CHANGE && !hasCleared) return false;
-    this.lastTold.set(road, { closed: road.closed, slowdown: road.slowdown });
+    if (road.operatorKmh === told.operatorKmh && change < NOTABLE_CHANGE && !hasCleared)
+      return false;
+    this.lastTold.set(road, { operatorKmh: road.operatorKmh, slowdown: road.slowdown });
     return true;
   }
 }

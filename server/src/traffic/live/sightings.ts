@@ -4,7 +4,7 @@ import { KMH } from '../../routing/engine/path';
 import { isBelievable, type MatchedTrail, type PlacedFix } from '../matching';
 
 /** Metres a second. Below this a vehicle is parked or at a light, which says nothing of the road. */
-const STANDING_SPEED = 0.6;
+const STANDING_SPEED = 0.5;
 /** A longer gap between pings can hide a stop. */
 const LONGEST_GAP_S = 35;
 /** Riders walk, park and search this close to a store or a door. */
