@@ -1,4 +1,4 @@
-// Draws every picture from the SVG files beside it: npx tsx assets/render.mts
+// Draws every picture in assets/ from its SVG: npx tsx dev/renderAssets.ts
 import { fileURLToPath } from 'node:url';
 
 import sharp from 'sharp';
@@ -24,7 +24,8 @@ const PICTURES: Record<string, Picture> = {
   mark: { size: 192, share: 0.72, ground: 0.24 },
 };
 
-const pathOf = (name: string): string => fileURLToPath(new URL(name, import.meta.url));
+const pathOf = (name: string): string =>
+  fileURLToPath(new URL(`../assets/${name}`, import.meta.url));
 
 for (const [name, { size, share, ground, white }] of Object.entries(PICTURES)) {
   const drawing = sharp(pathOf('pannier.svg'), { density: 900 }).resize(Math.round(size * share));
