@@ -45,7 +45,10 @@ test("one rider's flood is refused without touching a neighbour on the same addr
   // Going online was the first of the minute's 600.
   const replies = await Promise.all(Array.from({ length: 599 }, ask));
   expect(replies.filter((reply) => reply.status === 429)).toHaveLength(0);
-  expect(await ask()).toMatchObject({ status: 429, headers: { 'retry-after': expect.any(String) } });
+  expect(await ask()).toMatchObject({
+    status: 429,
+    headers: { 'retry-after': expect.any(String) },
+  });
   expect((await neighbour.get('/me')).status).toBe(200);
 });
 

@@ -3,7 +3,11 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 
 /** Runs a program to its end, with no settings but the given ones. */
-export async function runProgram(command: string, args: string[], { env = {}, input = '', cwd = '.' } = {}) {
+export async function runProgram(
+  command: string,
+  args: string[],
+  { env = {}, input = '', cwd = '.' } = {},
+) {
   const { PATH, HOME } = process.env;
   const child = spawn(command, args, { cwd, env: { PATH, HOME, ...env } });
   child.stdin.end(input || undefined);

@@ -1,9 +1,9 @@
-// Draws every picture in assets/ from its SVG: npx tsx dev/renderAssets.ts
+// Draws every picture in assets/ from its SVG: npx tsx dev/assets/pictures.ts
 import { fileURLToPath } from 'node:url';
 
 import sharp from 'sharp';
 
-import { palettes } from '../src/design-system/colors';
+import { palettes } from '../../src/design-system/colors';
 
 interface Picture {
   size: number;
@@ -25,7 +25,7 @@ const PICTURES: Record<string, Picture> = {
 };
 
 const pathOf = (name: string): string =>
-  fileURLToPath(new URL(`../assets/${name}`, import.meta.url));
+  fileURLToPath(new URL(`../../assets/${name}`, import.meta.url));
 
 for (const [name, { size, share, ground, white }] of Object.entries(PICTURES)) {
   const drawing = sharp(pathOf('pannier.svg'), { density: 900 }).resize(Math.round(size * share));

@@ -1,4 +1,4 @@
-// Writes offer.wav, three rising chimes: npx tsx assets/sounds/render.mts
+// Writes offer.wav, three rising chimes: npx tsx dev/assets/offerSound.ts
 import { writeFileSync } from 'node:fs';
 
 const RATE = 16_000;
@@ -25,7 +25,7 @@ const PCM_MONO = 0x0001_0001;
 const SIXTEEN_BITS = 0x0010_0002;
 
 writeFileSync(
-  new URL('offer.wav', import.meta.url),
+  new URL('../../assets/sounds/offer.wav', import.meta.url),
   Buffer.concat([
     Buffer.from('RIFF'),
     words(36 + samples.byteLength),
