@@ -3,10 +3,10 @@ import * as z from 'zod';
 import { idSchema, instantSchema } from '../common';
 import { pointTextSchema } from './route';
 
-export const stopKindSchema = z.enum(['pickup', 'dropoff']);
+const stopKindSchema = z.enum(['pickup', 'dropoff']);
 export type StopKind = z.infer<typeof stopKindSchema>;
 
-export const plannedStopSchema = z.object({
+const plannedStopSchema = z.object({
   orderId: idSchema,
   kind: stopKindSchema,
   etaAt: instantSchema,
@@ -16,7 +16,7 @@ export const plannedStopSchema = z.object({
 export type PlannedStop = z.infer<typeof plannedStopSchema>;
 
 /** What taking an offer would do to a rider who already has an order. */
-export const offerImpactSchema = z.object({
+const offerImpactSchema = z.object({
   orderId: idSchema,
   addedMinutes: z.number(),
   /** Whether the order in hand would then be late, or later than it already is. */

@@ -31,7 +31,6 @@ export const routeQuerySchema = z.object({
   /** Now by default. */
   departAt: instantSchema.optional(),
 });
-export type RouteQuery = z.infer<typeof routeQuerySchema>;
 
 export const turnSchema = z.enum([
   'depart',
@@ -50,7 +49,7 @@ export const turnSchema = z.enum([
 export type Turn = z.infer<typeof turnSchema>;
 
 /** A turn, and the stretch of road from it to the next one. */
-export const routeStepSchema = z.object({
+const routeStepSchema = z.object({
   turn: turnSchema,
   /** The street that the turn leads onto. Empty when it has no name. */
   street: z.string(),
@@ -65,11 +64,11 @@ export const routeStepSchema = z.object({
 });
 export type RouteStep = z.infer<typeof routeStepSchema>;
 
-export const trafficLevelSchema = z.enum(['free', 'slow', 'heavy']);
+const trafficLevelSchema = z.enum(['free', 'slow', 'heavy']);
 export type TrafficLevel = z.infer<typeof trafficLevelSchema>;
 
 /** From one point of the route's line to a later one, both included. */
-export const trafficStretchSchema = z.object({
+const trafficStretchSchema = z.object({
   level: trafficLevelSchema,
   fromIndex: z.number(),
   toIndex: z.number(),
@@ -77,7 +76,7 @@ export const trafficStretchSchema = z.object({
 export type TrafficStretch = z.infer<typeof trafficStretchSchema>;
 
 /** How long something takes. About four trips in five end between the earliest and the latest. */
-export const travelTimeSchema = z.object({
+const travelTimeSchema = z.object({
   durationS: z.number(),
   earliestS: z.number(),
   latestS: z.number(),
@@ -108,7 +107,6 @@ export const routeChoiceSchema = z.object({
     .max(60_000)
     .regex(/^[?-~]+$/, 'Send the polyline of one of the routes offered.'),
 });
-export type RouteChoice = z.infer<typeof routeChoiceSchema>;
 
 /** How a route that is already being ridden stands now. */
 export const routeTrafficSchema = travelTimeSchema.extend({

@@ -71,7 +71,7 @@ export function scheduleStops(stops: readonly Stop[], rideS: RideTime, nowMs: nu
   });
 }
 
-export function totalLateS(visits: readonly Visit[]): number {
+function totalLateS(visits: readonly Visit[]): number {
   return visits.reduce((sum, visit) => sum + visit.lateS, 0);
 }
 

@@ -18,7 +18,7 @@ import { type Effort, findCandidates, type Trip } from './search';
 import { type TimedPath, totalS } from './timing';
 
 /** A thorough search seldom beats a rough one by more than this. */
-const BEST_CASE_OF_ROUGH = 0.85;
+const BEST_CASE_OF_ROUGH = 0.75;
 const CHECKPOINT_SPACING_M = 25;
 
 export interface PlanRequest {

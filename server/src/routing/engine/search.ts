@@ -10,11 +10,19 @@ import type { Search } from './valhalla';
 
 // Valhalla's first answer is the most comfortable one. The second setting finds the quick way
 // through side streets, which `shortest` would take through car parks.
-const MOTOR_PREFERENCES = [{}, { maneuver_penalty: 0, use_distance: 0.7 }];
 const PREFERENCES: Record<Vehicle, object[]> = {
   bike: [{}],
-  motorbike: MOTOR_PREFERENCES,
-  car: MOTOR_PREFERENCES,
+  motorbike: [{}, { maneuver_penalty: 0, use_distance: 0.7 }],
+  car: [
+    {},
+    {
+      maneuver_penalty: 0,
+      use_distance: 0.8,
+      use_highways: 1,
+      use_living_streets: 0.5,
+      service_penalty: 15,
+    },
+  ],
 };
 
 /** A bike is not sent a quicker way that is this much less pleasant, as a main road is. */
