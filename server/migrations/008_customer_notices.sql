@@ -41,21 +41,3 @@ CREATE TRIGGER notice_order_step AFTER UPDATE ON orders
   FOR EACH ROW
   WHEN (NEW.state <> OLD.state AND NEW.state IN ('picked_up', 'near_customer', 'delivered'))
   EXECUTE FUNCTION notice_order_step();
-
--- The 500 m rule commits with its ping. The 3-minute rule needs a route, so the server judges it.
-CREATE FUNCTION notice_rider_nearby() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  IF NEW.at IS DISTINCT FROM OLD.at THEN
-    INSERT INTO customer_notices (order_id, kind)
-    SELECT id, 'approaching' FROM orders
-     WHERE rider_id = NEW.rider_id AND ended_at IS NULL AND state = 'picked_up'
-       AND metres_between(NEW.lat, NEW.lng, drop_lat, drop_lng) <= 500
-       -- A dispatcher that holds one order must not stall every rider's pings.
-       FOR KEY SHARE SKIP LOCKED
-    ON CONFLICT DO NOTHING;
-  END IF;
-  RETURN NULL;
-END $$;
-
-CREATE TRIGGER notice_rider_nearby AFTER INSERT OR UPDATE ON rider_positions
-  FOR EACH ROW WHEN (NEW.at > now() - interval '1 minute') EXECUTE FUNCTION notice_rider_nearby();

@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger, FastifyRequest } from 'fastify';
-import { type DestinationStream, pino } from 'pino';
+import { destination, type DestinationStream, pino } from 'pino';
 
 export type Logger = FastifyBaseLogger;
 
@@ -7,7 +7,11 @@ export type Logger = FastifyBaseLogger;
  * Logs hold no token, code, PIN or coordinate. A request shows as its route's pattern, never its
  * URL, and an error leaves out the fields in which PostgreSQL quotes rows.
  */
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+export function createLogger(
+  level: string,
+  // Lines that come together are written together, and never hold up a request.
+  output: DestinationStream = destination({ sync: false }),
+): Logger {
   return pino(
     {
       level,
@@ -24,6 +28,6 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
         }),
       },
     },
-    destination,
+    output,
   );
 }

@@ -10,6 +10,8 @@ import { readSettings, readTransport } from './settings';
 
 // Longer than any gateway call, so that work under way can finish.
 const SHUTDOWN_LIMIT_MS = 20_000;
+// After a restart a whole fleet connects at once. Beyond this the system makes them try again.
+const WAITING_CONNECTIONS = 4096;
 
 async function serve(): Promise<void> {
   const settings = readSettings(process.env);
@@ -28,7 +30,7 @@ async function serve(): Promise<void> {
     else log.info({ signal }, 'shutting down');
     await app.close();
   });
-  await app.listen({ host: settings.HOST, port: settings.PORT });
+  await app.listen({ host: settings.HOST, port: settings.PORT, backlog: WAITING_CONNECTIONS });
 }
 
 await serve().catch(exitWithCause);

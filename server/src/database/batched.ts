@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 interface Waiting<Input, Output> {
   input: Input;
   resolve: (output: Output) => void;
@@ -7,10 +9,12 @@ interface Waiting<Input, Output> {
 /**
  * Turns calls that arrive together into one statement. One batch runs at a time, so a lone call
  * waits for nothing and batches grow with the load. Every caller in a batch gets its result.
+ * After a batch that was not full, the next one gathers for `restMs`.
  */
 export function batched<Input, Output>(
   runBatch: (inputs: Input[]) => Promise<Output>,
   maxSize = 1000,
+  restMs = 0,
 ): (input: Input) => Promise<Output> {
   const waiting: Waiting<Input, Output>[] = [];
   let running = false;
@@ -24,6 +28,7 @@ export function batched<Input, Output>(
       } catch (error) {
         for (const call of batch) call.reject(error);
       }
+      if (restMs > 0 && batch.length < maxSize) await sleep(restMs);
     }
     running = false;
   }

@@ -2,6 +2,7 @@ import pg from 'pg';
 
 import { connectionConfig } from './connection';
 import { isLostLink } from './faults';
+import { runPrepared } from './prepared';
 
 /** Runs plain SQL. Columns come back in camelCase, and times as ISO 8601 strings. */
 export interface Sql {
@@ -41,11 +42,13 @@ function camelCase(column: string): string {
 
 function sqlOver(client: pg.Pool | pg.PoolClient): Sql {
   async function rows<Row>(text: string, values?: unknown[]): Promise<Row[]> {
-    const result = await client.query({ text, values, rowMode: 'array' });
+    const result = await runPrepared(client, text, values);
     const names = result.fields.map((field) => camelCase(field.name));
-    return result.rows.map(
-      (cells) => Object.fromEntries(names.map((name, index) => [name, cells[index]])) as Row,
-    );
+    return result.rows.map((cells) => {
+      const row: Record<string, unknown> = {};
+      names.forEach((name, index) => (row[name] = cells[index]));
+      return row as Row;
+    });
   }
   return {
     rows,
@@ -55,7 +58,7 @@ function sqlOver(client: pg.Pool | pg.PoolClient): Sql {
       if (row === undefined) throw new Error(`No row came from: ${text}`);
       return row;
     },
-    run: async (text, values) => (await client.query(text, values)).rowCount ?? 0,
+    run: async (text, values) => (await runPrepared(client, text, values)).rowCount ?? 0,
   };
 }
 

@@ -1,21 +1,17 @@
 import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS, SECOND_MS } from '@pannier/domain';
 
-import { ApiError, serverBusy } from './errors';
+import { registerAdmission } from './admission';
+import { ApiError } from './errors';
 import type { App } from './server';
 
 const REQUESTS_PER_ACCOUNT_MINUTE = 600;
 // Many phones share one carrier address.
 const REQUESTS_PER_ADDRESS_MINUTE = 6000;
-const MAX_DATABASE_BACKLOG = 1000;
 
 /** Rate limits and load shedding. A route with `rateLimit: false` is exempt from both. */
 export async function registerLimits(app: App): Promise<void> {
-  app.addHook('onRequest', (request, _reply, done) => {
-    const overloaded = app.db.backlog() > MAX_DATABASE_BACKLOG;
-    done(overloaded && request.routeOptions.config.rateLimit !== false ? serverBusy() : undefined);
-  });
-
+  registerAdmission(app);
   await app.register(rateLimit, {
     timeWindow: MINUTE_MS,
     cache: 50_000,

@@ -11,7 +11,7 @@ type OrderWithAudience = OrderRow & { audience: [riderId: string, position: Poin
 /** Sends each changed order to whoever may see it now, as read in that same snapshot. */
 async function sendOrders({ db, sockets }: App, orderIds: string[]): Promise<void> {
   const rows = await db.rows<OrderWithAudience>(
-    `SELECT ${ORDER_COLUMNS}, ARRAY(
+    `SELECT ${ORDER_COLUMNS}, to_json(ARRAY(
               SELECT json_build_array(rider_id, rider_position) FROM (
                 SELECT rider_id, ${RIDER_POSITION}
                   FROM (SELECT rider_id FROM live_offers WHERE order_id = orders.id
@@ -20,7 +20,7 @@ async function sendOrders({ db, sockets }: App, orderIds: string[]): Promise<voi
                          WHERE orders.state <> 'offered' AND orders.rider_id IS NOT NULL) viewers
                   LEFT JOIN rider_positions USING (rider_id)
               ) placed
-            ) AS audience
+            )) AS audience
        FROM orders WHERE id = ANY ($1)`,
     [orderIds],
   );

@@ -1,10 +1,12 @@
-import { isUsableAccuracy, type Ping, SECOND_MS } from '@pannier/domain';
+import { FRESH_POSITION_S, isUsableAccuracy, type Ping, SECOND_MS } from '@pannier/domain';
 
 import type { Sql } from '../database';
 
 const MAX_HEADING = 360;
 const MAX_SPEED_M_S = 150;
 const MAX_ACCURACY_M = 1_000_000;
+// This rule for `approaching` commits with its ping. The one by time needs a route, and comes later.
+const CLOSE_BY_M = 500;
 
 export interface RiderPings {
   riderId: string;
@@ -31,8 +33,9 @@ function toRow(rider: string, ping: Ping): object {
   };
 }
 
-// Both inserts are sorted, and the second needs all of the first. Servers therefore take their
-// locks in one sequence, and cannot deadlock.
+// The first two inserts are sorted, and each needs all of the one before. Servers therefore take
+// their locks in one sequence, and cannot deadlock. JSON, unlike an array, hides a batch's size
+// from the planner, which then keeps one plan.
 const STORE_PINGS = `
   WITH stored AS (
     INSERT INTO location_pings
@@ -54,7 +57,8 @@ const STORE_PINGS = `
   ), placed AS (
     INSERT INTO rider_positions AS known (rider_id, lat, lng, heading, speed, at)
     SELECT rider_id, lat, lng, heading, speed, corrected_at
-      FROM unnest($2::uuid[]) AS heard (rider_id) FULL JOIN newest USING (rider_id)
+      FROM (SELECT json_array_elements_text($2)::uuid) AS heard (rider_id)
+      FULL JOIN newest USING (rider_id)
      ORDER BY rider_id
         ON CONFLICT (rider_id) DO UPDATE
        SET heard_at = now(),
@@ -62,13 +66,23 @@ const STORE_PINGS = `
              VALUES (known.lat, known.lng, known.heading, known.speed, known.at),
                     (excluded.lat, excluded.lng, excluded.heading, excluded.speed, excluded.at)
               ORDER BY 5 DESC NULLS LAST LIMIT 1)
-    RETURNING rider_id, at
+    RETURNING rider_id, lat, lng, at
+  ), moved AS (
+    TABLE placed INTERSECT SELECT rider_id, lat, lng, corrected_at FROM newest
+  ), nearby AS (
+    INSERT INTO customer_notices (order_id, kind)
+    SELECT close_by.id, 'approaching'
+      FROM moved, LATERAL (
+             SELECT id FROM orders
+              WHERE rider_id = moved.rider_id AND ended_at IS NULL AND state = 'picked_up'
+                AND metres_between(lat, lng, drop_lat, drop_lng) <= ${CLOSE_BY_M}
+                -- A dispatcher that holds one order must not stall every rider's pings.
+                FOR KEY SHARE SKIP LOCKED
+           ) close_by
+     WHERE at > now() - interval '${FRESH_POSITION_S} seconds'
+        ON CONFLICT DO NOTHING
   )
-  SELECT to_json(ARRAY(
-    SELECT rider_id FROM (
-      SELECT rider_id, at FROM placed INTERSECT SELECT rider_id, corrected_at FROM newest
-    ) moved
-  )) AS moved`;
+  SELECT to_json(ARRAY(SELECT rider_id FROM moved)) AS moved`;
 
 /** Stores many riders' pings in one statement, and names the riders who have a newer position. */
 export async function storePings(sql: Sql, batches: RiderPings[]): Promise<string[]> {
@@ -76,7 +90,7 @@ export async function storePings(sql: Sql, batches: RiderPings[]): Promise<strin
   const riderIds = [...new Set(batches.map((batch) => batch.riderId))];
   const { moved } = await sql.one<{ moved: string[] }>(STORE_PINGS, [
     JSON.stringify(rows),
-    riderIds,
+    JSON.stringify(riderIds),
   ]);
   return moved;
 }

@@ -7,6 +7,8 @@ import { listen } from './listener';
 const PREFIX = 'pannier_';
 // 200 ids stay under NOTIFY's limit of 8,000 bytes.
 const IDS_PER_NOTICE = 200;
+// Each notice costs every server a few statements, however few ids it holds.
+const GATHER_MS = 25;
 const RETRY_AFTER_MS = 1000;
 
 type Announce = (id: string) => void;
@@ -43,8 +45,10 @@ export class Bus {
   publish(channel: string, id: string): void {
     const send =
       this.senders.get(channel) ??
-      this.inBatches(channel, (ids) =>
-        this.sql.run('SELECT pg_notify($1, $2)', [PREFIX + channel, ids.join(',')]),
+      this.inBatches(
+        channel,
+        (ids) => this.sql.run('SELECT pg_notify($1, $2)', [PREFIX + channel, ids.join(',')]),
+        GATHER_MS,
       );
     this.senders.set(channel, send);
     send(id);
@@ -68,16 +72,20 @@ export class Bus {
     await this.stopListening?.();
   }
 
-  private inBatches(channel: string, work: (ids: string[]) => unknown): Announce {
-    const add = batched(async (ids: string[]) => {
-      try {
-        if (!this.stopped) await work([...new Set(ids)]);
-      } catch (err) {
-        if (this.stopped) return;
-        this.log.error({ err, channel }, 'bus work failed');
-        if (isPassingFault(err as Error)) setTimeout(() => ids.map(add), RETRY_AFTER_MS).unref();
-      }
-    }, IDS_PER_NOTICE);
+  private inBatches(channel: string, work: (ids: string[]) => unknown, restMs = 0): Announce {
+    const add = batched(
+      async (ids: string[]) => {
+        try {
+          if (!this.stopped) await work([...new Set(ids)]);
+        } catch (err) {
+          if (this.stopped) return;
+          this.log.error({ err, channel }, 'bus work failed');
+          if (isPassingFault(err as Error)) setTimeout(() => ids.map(add), RETRY_AFTER_MS).unref();
+        }
+      },
+      IDS_PER_NOTICE,
+      restMs,
+    );
     return (id) => void add(id);
   }
 }

@@ -2,7 +2,7 @@ import { MAX_ACTIVE_ORDERS, type Point, type StopPlan, stopsOf } from '@pannier/
 
 import type { App } from '../http';
 import { type Arrival, arrivalsOf, instantIn, visitsOf } from './journeys/arrivals';
-import { weighOffers } from './journeys/offers';
+import { createOfferFinder, weighOffers } from './journeys/offers';
 import { JourneyTracker } from './journeys/tracker';
 import type { EngineSupervisor } from './supervisor';
 
@@ -15,6 +15,7 @@ export interface Directions extends Pick<EngineSupervisor, 'status' | 'ready' | 
 
 export function createDirections({ db, log }: App, engine: EngineSupervisor): Directions {
   const tracker = new JourneyTracker(db, engine, log);
+  const offersOf = createOfferFinder(db);
 
   async function stopPlanOf(riderId: string, given?: Point): Promise<StopPlan> {
     const rider = await tracker.find(riderId);
@@ -24,6 +25,7 @@ export function createDirections({ db, log }: App, engine: EngineSupervisor): Di
     const from = given ?? situation.position ?? soonestDue.point;
     const itinerary = await tracker.itineraryFrom(rider, from);
     const hasRoom = situation.orders.length < MAX_ACTIVE_ORDERS;
+    const offers = hasRoom ? await offersOf(riderId) : [];
     const nowMs = Date.now();
     return {
       stops: visitsOf(itinerary, nowMs).map(({ stop, arrivalS, lateS }) => ({
@@ -32,7 +34,7 @@ export function createDirections({ db, log }: App, engine: EngineSupervisor): Di
         etaAt: instantIn(arrivalS, nowMs),
         lateS: Math.round(lateS),
       })),
-      offers: hasRoom ? await weighOffers({ sql: db, engine }, situation, from, itinerary) : [],
+      offers: await weighOffers(engine, offers, situation, from, itinerary),
     };
   }
 

@@ -1,16 +1,19 @@
 import { batched } from '../database';
 import type { App } from '../http';
 import { progressView } from './customerView';
-import { lookUpLink } from './links';
+import { lookUpLinks } from './links';
 import { readWhereabouts } from './rows';
 
 function admitCustomers({ sockets, db }: App): void {
-  sockets.admit(async ({ trackingToken }) => {
-    if (!trackingToken) return undefined;
-    const order = await lookUpLink(db, trackingToken);
-    const stillAllowed = async (): Promise<boolean> =>
-      Boolean((await lookUpLink(db, trackingToken))?.works);
-    return order?.works ? { audience: 'customer', id: order.id, stillAllowed } : undefined;
+  const workingLinks = batched(async (tokens: string[]) => {
+    const links = (await lookUpLinks(db, tokens)).filter((link) => link.works);
+    return new Map(links.map((link) => [link.token, link.id]));
+  });
+  sockets.admit(async ({ trackingToken: token }) => {
+    if (!token) return undefined;
+    const id = (await workingLinks(token)).get(token);
+    const stillAllowed = async (): Promise<boolean> => (await workingLinks(token)).has(token);
+    return id ? { audience: 'customer', id, stillAllowed } : undefined;
   });
 }
 

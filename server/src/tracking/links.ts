@@ -12,14 +12,14 @@ interface LinkedOrder {
   carrierId: string | null;
 }
 
-export function lookUpLink(
-  sql: Sql,
-  token: string,
-): Promise<(LinkedOrder & { works: boolean }) | undefined> {
-  return sql.first(
-    `SELECT id, CASE WHEN is_active(state) THEN rider_id END AS carrier_id, ${LINK_WORKS} AS works
-       FROM orders WHERE tracking_token = $1`,
-    [token],
+type Link = LinkedOrder & { token: string; works: boolean };
+
+export function lookUpLinks(sql: Sql, tokens: string[]): Promise<Link[]> {
+  return sql.rows(
+    `SELECT id, CASE WHEN is_active(state) THEN rider_id END AS carrier_id,
+            tracking_token AS token, ${LINK_WORKS} AS works
+       FROM orders WHERE tracking_token = ANY ($1)`,
+    [tokens],
   );
 }
 
@@ -31,7 +31,7 @@ export const LINK_WORKS = `(
 
 /** The order of a link that still works. A wrong link gets 404; an expired or erased one, 410. */
 export async function followLink(sql: Sql, token: string): Promise<LinkedOrder> {
-  const order = await lookUpLink(sql, token);
+  const [order] = await lookUpLinks(sql, [token]);
   if (!order) throw notFound('order');
   if (!order.works) throw new ApiError(410, 'link_expired', 'This link has expired.');
   return order;

@@ -79,3 +79,14 @@ test("times read the same whatever the database's own zone and date style are", 
   );
   expect(read).toEqual({ at: '1900-01-02T00:00:00.000Z', inJson: '1900-01-02T00:00:00+00:00' });
 });
+
+test("a column added by another server's migration costs a retry, and no restart", async () => {
+  const rider = await world.rider();
+  await world.orderAt('accepted', rider);
+  const listAll = () => Promise.all(Array.from({ length: 12 }, () => rider.get('/orders')));
+  await listAll();
+  await world.db.run('ALTER TABLE orders ADD COLUMN added_later text');
+  const statuses = async () => new Set((await listAll()).map(({ status }) => status));
+  expect([200, 503]).toEqual(expect.arrayContaining([...(await statuses())]));
+  expect(await statuses()).toEqual(new Set([200]));
+});

@@ -2,7 +2,6 @@ import {
   blurPoint,
   bestSchedule,
   estimateRide,
-  formatPoint,
   legalSequences,
   type OfferImpact,
   type PlannableOrder,
@@ -13,7 +12,7 @@ import {
   type Visit,
 } from '@pannier/domain';
 
-import type { Sql } from '../../database';
+import { batched, type Sql } from '../../database';
 import type { Trip } from '../engine/search';
 import type { EngineSupervisor } from '../supervisor';
 import { visitsOf } from './arrivals';
@@ -25,18 +24,28 @@ const MOST_ROUTED_OFFERS = 5;
 /** An order that is late anyway is made later only by more than this. */
 const NOTICEABLY_LATER_S = 60;
 
-/** The door is blurred as the offer shows it, so that added minutes give no address away. */
-async function readOffers(sql: Sql, riderId: string): Promise<PlannableOrder[]> {
-  const rows = await sql.rows<{ offer: PlannableOrder }>(
-    `SELECT ${PLANNABLE_ORDER} AS offer FROM orders
-      WHERE id IN (SELECT order_id FROM live_offers WHERE rider_id = $1)
-      ORDER BY offer_expires_at DESC`,
-    [riderId],
-  );
-  return rows.map(({ offer }) => {
-    const door = blurPoint({ lat: offer.dropLat, lng: offer.dropLng });
-    return { ...offer, dropLat: door.lat, dropLng: door.lng };
+/**
+ * Reads in batches, since one open offer makes all of a zone's busy riders ask. The door is blurred
+ * as the offer shows it, so that added minutes give no address away.
+ */
+export function createOfferFinder(sql: Sql): (riderId: string) => Promise<PlannableOrder[]> {
+  const read = batched(async (riderIds: string[]) => {
+    const rows = await sql.rows<{ asking: string; offers: PlannableOrder[] }>(
+      `SELECT asking, to_json(ARRAY(
+                SELECT ${PLANNABLE_ORDER} FROM orders
+                 WHERE id IN (SELECT order_id FROM live_offers WHERE rider_id = asking)
+                 ORDER BY offer_expires_at DESC
+              )) AS offers
+         FROM unnest($1::uuid[]) asking`,
+      [riderIds],
+    );
+    return new Map(rows.map((row) => [row.asking, row.offers]));
   });
+  return async (riderId) =>
+    ((await read(riderId)).get(riderId) ?? []).map((offer) => {
+      const door = blurPoint({ lat: offer.dropLat, lng: offer.dropLng });
+      return { ...offer, dropLat: door.lat, dropLng: door.lng };
+    });
 }
 
 function impactOf(offer: PlannableOrder, before: Visit[], after: Visit[]): OfferImpact {
@@ -52,8 +61,9 @@ function impactOf(offer: PlannableOrder, before: Visit[], after: Visit[]): Offer
 
 /** What each of a busy rider's offers would do to their itinerary. */
 export async function weighOffers(
-  { sql, engine }: { sql: Sql; engine: EngineSupervisor },
-  { riderId, orders, vehicle }: Situation,
+  engine: EngineSupervisor,
+  offers: PlannableOrder[],
+  { orders, vehicle }: Situation,
   from: Point,
   itinerary: Itinerary,
 ): Promise<OfferImpact[]> {
@@ -64,7 +74,7 @@ export async function weighOffers(
     vehicle,
   });
   const tripsOf = (stops: Stop[]): Trip[] => stops.map((stop, nth) => tripTo(stops[nth - 1], stop));
-  const keyOf = (trip: Trip): string => `${formatPoint(trip.from)} ${formatPoint(trip.to)}`;
+  const keyOf = ({ from: a, to: b }: Trip): string => `${a.lat} ${a.lng} ${b.lat} ${b.lng}`;
   const knownS = new Map(
     tripsOf(itinerary.stops).map((trip, nth) => [keyOf(trip), itinerary.legs[nth]?.durationS]),
   );
@@ -74,7 +84,7 @@ export async function weighOffers(
   };
 
   const impacts: OfferImpact[] = [];
-  for (const offer of await readOffers(sql, riderId)) {
+  for (const offer of offers) {
     const sequences = legalSequences([...orders, offer]);
     if (impacts.length < MOST_ROUTED_OFFERS) {
       const distinct = new Map(sequences.flatMap(tripsOf).map((trip) => [keyOf(trip), trip]));

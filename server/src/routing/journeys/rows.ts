@@ -32,9 +32,11 @@ export function readSituations(
             CASE WHEN lat IS NOT NULL THEN
               json_build_object('lat', lat, 'lng', lng, 'heading', heading, 'speed', speed, 'at', at)
             END AS position,
-            ARRAY(SELECT ${PLANNABLE_ORDER} FROM orders
-                   WHERE orders.rider_id = held.rider_id AND ended_at IS NULL AND state <> 'offered'
-                   ORDER BY due_at, id) AS orders,
+            to_json(ARRAY(
+              SELECT ${PLANNABLE_ORDER} FROM orders
+               WHERE orders.rider_id = held.rider_id AND ended_at IS NULL AND state <> 'offered'
+               ORDER BY due_at, id
+            )) AS orders,
             CASE WHEN revision IS DISTINCT FROM held_revision THEN plan END AS plan,
             CASE WHEN revision IS DISTINCT FROM held_revision THEN choice END AS choice
        FROM unnest($1::uuid[], $2::uuid[]) AS held (rider_id, held_revision)
