@@ -21,8 +21,3 @@ export function isPassingFault(error: Error): boolean {
   if (error instanceof pg.DatabaseError) return PASSING_SQL_STATES.test(error.code ?? '');
   return isLostLink(error);
 }
-
-/** The name of the constraint that refused a statement, if one did. */
-export function brokenConstraint(error: unknown): string | undefined {
-  return error instanceof pg.DatabaseError ? error.constraint : undefined;
-}
