@@ -1,15 +1,7 @@
-import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream';
-import { createGunzip } from 'node:zlib';
-
 import { SECOND_MS } from '@pannier/domain';
-import { type Options, parse } from 'csv-parse';
 
+import { hasExtraCells, isShortenedNumber, readCsv } from '../../admin/csv';
 import type { Fix } from '../matching';
-
-const SEPARATORS = [',', ';', '\t', '|'];
-const MAX_ROWS_ABOVE_HEADER = 30;
-const MAX_ROW_BYTES = 10_000;
 
 /** Each column's headings, without case, spaces or punctuation. */
 const HEADINGS = [
@@ -29,35 +21,11 @@ export interface TripRow {
   fix: Fix | string;
 }
 
-function readCells(file: string, options: Options): AsyncIterable<string[]> {
-  const parser = parse({
-    bom: true,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    trim: true,
-    max_record_size: MAX_ROW_BYTES,
-    ...options,
-  });
-  const unzip = /\.gz$/i.test(file) ? [createGunzip()] : [];
-  // A failure reaches the reader through the parser.
-  pipeline([createReadStream(file), ...unzip, parser], () => undefined);
-  return parser;
-}
-
 /** Where the four columns are, if these cells are the header. */
 function columnsOf(cells: string[]): number[] | undefined {
   const keys = cells.map((cell) => cell.toLowerCase().replace(/[^a-z]/g, ''));
   const columns = HEADINGS.map((heading) => keys.findIndex((key) => heading.test(key)));
   return columns.includes(-1) ? undefined : columns;
-}
-
-async function findSeparator(file: string): Promise<string> {
-  for (const delimiter of SEPARATORS) {
-    const guess = { delimiter, to: MAX_ROWS_ABOVE_HEADER, skip_records_with_error: true };
-    for await (const cells of readCells(file, guess)) if (columnsOf(cells)) return delimiter;
-  }
-  throw new Error('it has no header row with the columns trip_id, time_utc, lat and lng');
 }
 
 /** Epoch seconds. A date with the day or month first is refused, since it can be read two ways. */
@@ -88,9 +56,11 @@ function readFix(row: number, time: string, latitude: string, longitude: string)
 
 /** Streams the rows of a CSV file of trips, which may be gzipped or saved by a spreadsheet. */
 export async function* readTripRows(file: string): AsyncGenerator<TripRow> {
+  const csv = await readCsv(file, columnsOf);
+  if (!csv) throw new Error('it has no header row with the columns trip_id, time_utc, lat and lng');
   let header: { columns: number[]; width: number } | undefined;
   let row = 0;
-  for await (const cells of readCells(file, { delimiter: await findSeparator(file) })) {
+  for await (const cells of csv as AsyncIterable<string[]>) {
     row += 1;
     const [tripId = '', time = '', lat = '', lng = ''] =
       header?.columns.map((column) => cells[column]?.trim()) ?? [];
@@ -99,10 +69,10 @@ export async function* readTripRows(file: string): AsyncGenerator<TripRow> {
     if (columns) header = { columns, width: cells.length };
     if (columns || !header || !(time || lat || lng)) continue;
 
-    if (/^\d([.,]\d+)?e\+\d+$/i.test(tripId)) {
+    if (isShortenedNumber(tripId)) {
       throw new Error(`row ${row}: a spreadsheet cut the trip id to ${tripId}; save ids as text`);
     }
-    if (cells.slice(header.width).some((cell) => cell.trim())) {
+    if (hasExtraCells(cells, header.width)) {
       yield { tripId, fix: `row ${row}: it has more cells than the header` };
     } else yield { tripId, fix: tripId ? fix : `row ${row}: it has no trip id` };
   }
