@@ -58,10 +58,11 @@ test('a photo taken offline delivers one order, and the rider is told that the o
   await expect(page.getByRole('button', { name: '1 update waiting' })).toBeVisible();
   await saveScreenshots(page, 'offline-delivered');
 
-  await page.goto(new URL(`/orders/${cancelled.id}`, page.url()).href);
+  await click('Back to orders');
+  await click(storeName);
   await click('Arrived at store');
   await click('Picked up');
-  await page.goto(new URL('/', page.url()).href);
+  await click('Back');
   await saveScreenshots(page, 'offline-home');
   await click('Saved. 3 updates waiting to send');
   await expect(page.getByRole('heading', { name: 'Waiting to send' })).toBeVisible();

@@ -85,7 +85,8 @@ export function resumeProof(): AppThunk<Promise<void>> {
     if (!orderId) {
       const last = queuedSteps.selectWaiting(getState()).at(-1);
       const wasUploading = last?.photo && getState().orders.known[last.orderId];
-      if (wasUploading) dispatch(screenRequested(`/orders/${last.orderId}`));
+      const pushWasTapped = getState().phone.screenRequest !== null;
+      if (wasUploading && !pushWasTapped) dispatch(screenRequested(`/orders/${last.orderId}`));
       return;
     }
     void dispatch(keptCameraOrderId.forget());

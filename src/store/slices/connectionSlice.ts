@@ -31,12 +31,12 @@ export const connectionSlice = createSlice({
     connectionChanged(state, { payload }: PayloadAction<Partial<ConnectionState>>) {
       Object.assign(state, payload);
     },
-    // The server read its clock somewhere between question and answer. Moving the offset no
-    // further than that span demands keeps a slow reply from spoiling a good one.
+    // The server read its clock somewhere between question and answer. An offset that fits that
+    // span stays, so a slow reply spoils nothing. A new one errs early: no ping is from the future.
     serverAnswered(state, { payload }: PayloadAction<ClockReading>) {
       const least = payload.serverMs - payload.answeredAtMs;
       const most = payload.serverMs - payload.askedAtMs;
-      state.clockOffsetMs = Math.max(Math.min(state.clockOffsetMs, most), least);
+      if (state.clockOffsetMs < least || state.clockOffsetMs > most) state.clockOffsetMs = least;
       state.reachable = true;
     },
   },
