@@ -9,8 +9,8 @@ export type Logger = FastifyBaseLogger;
  */
 export function createLogger(
   level: string,
-  // Lines that come together are written together, and never hold up a request.
-  output: DestinationStream = destination({ sync: false }),
+  // A write for every line would cost a ping a tenth of its time.
+  output: DestinationStream = destination({ sync: false, minLength: 4096, periodicFlush: 100 }),
 ): Logger {
   return pino(
     {
