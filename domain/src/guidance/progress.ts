@@ -15,9 +15,13 @@ export interface Progress {
   alongM: number;
   /** False when the fix is over 50 m from every part of the route. `alongM` is then unchanged. */
   onRoute: boolean;
+  /** Whether the rider is heading against the route. Null while they stand still. */
+  backwards: boolean | null;
 }
 
 const SLOWEST_SPEED_WITH_HEADING = 1.5;
+/** Within 45° of straight back. */
+const BACKWARDS_FROM = Math.SQRT1_2;
 
 // Where a route passes a place twice, each pass is scored in metres: its distance from the fix,
 // plus a doubt for each thing the rider would have had to do to be on it.
@@ -37,26 +41,33 @@ export function followRoute(line: RouteLine, fix: MovingPoint, previousM = 0): P
   const movedM = distanceM(line.at(previousM), fix);
   const heading = travelHeading(fix);
 
+  /** From -1 when heading along this bearing to 1 when heading straight against it. */
+  const against = (bearing: number): number =>
+    heading === null ? 0 : -Math.cos(((heading - bearing) * Math.PI) / 180);
+
   function doubtOf({ alongM, bearing }: Spot): number {
     const skippedM = Math.max(0, alongM - previousM - movedM);
-    const against = heading === null ? 0 : -Math.cos(((heading - bearing) * Math.PI) / 180);
     return (
       Math.min(skippedM * DOUBT_PER_METRE_SKIPPED, MOST_DOUBT_OF_SKIPPING) +
       Math.min(Math.max(0, previousM - alongM), MOST_DOUBT_OF_GOING_BACK) +
-      Math.max(0, against) * DOUBT_OF_FACING_BACKWARDS
+      Math.max(0, against(bearing)) * DOUBT_OF_FACING_BACKWARDS
     );
   }
 
-  let best = { alongM: previousM, score: Infinity };
+  let best = { alongM: previousM, against: 0, score: Infinity };
   for (const spot of line.spotsNear(fix)) {
     const offM = distanceM(spot, fix);
     const score = offM <= OFF_ROUTE_M ? offM + doubtOf(spot) : Infinity;
-    if (score < best.score) best = { alongM: spot.alongM, score };
+    if (score < best.score) best = { alongM: spot.alongM, against: against(spot.bearing), score };
   }
 
   // Holding still through a short slip hides GPS jitter. It also lets the doubt add up when a rider
   // turns round early, until the way back scores better.
   const slippedM = previousM - best.alongM;
   const held = slippedM > 0 && slippedM < MOST_DOUBT_OF_GOING_BACK;
-  return { alongM: held ? previousM : best.alongM, onRoute: best.score < Infinity };
+  return {
+    alongM: held ? previousM : best.alongM,
+    onRoute: best.score < Infinity,
+    backwards: heading === null ? null : best.against > BACKWARDS_FROM,
+  };
 }

@@ -1,2 +1,3 @@
 export * from './EmergencyButton';
+export * from './EmergencyProvider';
 export * from './OpenAlertBanner';

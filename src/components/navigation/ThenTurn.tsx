@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/src/components/ui';
-import type { Journey } from '@/src/services/journey';
+import { type Journey, mustTurnRound } from '@/src/services/journey';
 import { classes } from '@/src/utils/classes';
 
 import { useSignLook } from './signLook';
@@ -18,7 +18,8 @@ export function ThenTurn({ journey }: ThenTurnProps): ReactElement | null {
   const { ground, color } = useSignLook();
   const step = useJourneyState(
     journey,
-    ({ followed, search }) => search === 'none' && followed?.guidance.soonAfter,
+    ({ followed, search }) =>
+      search === 'none' && followed && !mustTurnRound(followed) && followed.guidance.soonAfter,
   );
   if (!step) return null;
   return (

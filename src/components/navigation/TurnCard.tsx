@@ -5,7 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import type { StopWords } from '@/src/components/plan';
 import { Icon, type IconName, Text, usePalette } from '@/src/components/ui';
 import { pinLooks } from '@/src/design-system/mapLook';
-import type { Journey, JourneyState } from '@/src/services/journey';
+import { type Journey, type JourneyState, mustTurnRound } from '@/src/services/journey';
 import { classes } from '@/src/utils/classes';
 
 import { useSignLook } from './signLook';
@@ -36,6 +36,9 @@ function signFor({ fix, followed, search }: JourneyState, stop: Stop, words: Sto
   }
   if (!followed) return { headline: 'Finding a route…', detail: words.task };
   if (search === 'searching') return { headline: 'Re-routing…', detail: words.task };
+  if (mustTurnRound(followed)) {
+    return { icon: 'arrow-undo', headline: 'Wrong way', detail: 'Turn around when it is safe' };
+  }
 
   const { next, toNextM } = followed.guidance;
   const street = [next.exit && `Exit ${next.exit}`, next.street].filter(Boolean).join(' · ');

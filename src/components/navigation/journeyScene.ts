@@ -8,7 +8,7 @@ import {
 } from '@pannier/domain';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { isOn, type JourneyState, type Way } from '@/src/services/journey';
+import { isOn, type JourneyState, mustTurnRound, type Way } from '@/src/services/journey';
 
 /** A fix this near the route is drawn on it. */
 const SNAP_M = 25;
@@ -78,7 +78,8 @@ export function riderPose(
   fix: GuidanceFix,
   way: Way | null,
 ): { position: Point; heading: number | null } {
-  const spot = way && isOn(way) ? way.course.line.at(way.footing.alongM) : null;
+  const spot =
+    way && isOn(way) && !mustTurnRound(way) ? way.course.line.at(way.footing.alongM) : null;
   const snapped = spot && distanceM(spot, fix) <= SNAP_M;
   const { lat, lng } = snapped ? spot : fix;
   return {

@@ -1,6 +1,6 @@
 import { announcementFor } from '@pannier/domain';
 
-import { isOn, type Way } from './way';
+import { isOn, mustTurnRound, type Way } from './way';
 
 /** Says each thing once, however the fixes wander. */
 export class Announcer {
@@ -20,10 +20,15 @@ export class Announcer {
   }
 
   carryOn(way: Way, speed: number): void {
-    // Turns that a GPS jump or a detour skipped lie ahead again.
-    if (this.last?.id === way.id && way.footing.alongM < this.last.footing.alongM)
-      this.saidRank = -Infinity;
+    const last = this.last?.id === way.id ? this.last : undefined;
     this.last = way;
+    if (mustTurnRound(way)) {
+      if (!last || !mustTurnRound(last)) this.say('Wrong way. Turn around when it is safe.');
+      this.saidRank = -Infinity;
+      return;
+    }
+    // Turns that a GPS jump or a detour skipped lie ahead again.
+    if (last && way.footing.alongM < last.footing.alongM) this.saidRank = -Infinity;
     const announcement = isOn(way) && announcementFor(way.guidance, speed);
     if (!announcement || announcement.rank <= this.saidRank) return;
     this.saidRank = announcement.rank;

@@ -21,7 +21,7 @@ import {
 } from './journeyState';
 import type { JourneyPorts, KeptJourney } from './ports';
 import { Requests } from './Requests';
-import { isOn, startWay } from './way';
+import { isHeadingAlong, isOn, mustTurnRound, startWay } from './way';
 
 /** A rider far from any road is off every route, and asking from the same spot changes nothing. */
 const MOVE_BEFORE_ASKING_AGAIN_M = 30;
@@ -69,7 +69,11 @@ export class Journey {
     const before = this.current.fix;
     if (isAccurate(fix) || !before || !isAccurate(before)) this.set(withFix(this.current, fix));
     if (this.kept) this.resume(this.kept, fix);
-    if (this.current.followed) this.announcer.carryOn(this.current.followed, fix.speed ?? 0);
+    const { followed, alternatives } = this.current;
+    // The wrong way for one route can be the right way for another.
+    const taken = followed && mustTurnRound(followed) && alternatives.find(isHeadingAlong);
+    if (taken) return this.choose(taken.id);
+    if (followed) this.announcer.carryOn(followed, fix.speed ?? 0);
     this.tick();
   }
 

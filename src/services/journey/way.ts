@@ -5,6 +5,7 @@ import {
   type Guidance,
   guidanceAt,
   type GuidanceFix,
+  isWrongWay,
   nextFooting,
   prepareCourse,
   type Route,
@@ -38,6 +39,14 @@ export function startWay(route: Route, fix: GuidanceFix): Way {
 
 export function isOn({ footing }: Way): boolean {
   return footing.offSinceMs === null;
+}
+
+export function isHeadingAlong(way: Way): boolean {
+  return isOn(way) && way.footing.backwardFixes === 0;
+}
+
+export function mustTurnRound({ footing, guidance }: Way): boolean {
+  return isWrongWay(footing) && !guidance.arrived;
 }
 
 export function differsFrom(way: Way, other: Way): boolean {

@@ -43,6 +43,16 @@ test('a notification opens its order also when the app was started by a link', a
   expect(pathname()).toBe(`/${path}`);
 });
 
+test('a screen opened by a link has Home beneath it, and a tab is never stacked on it', async () => {
+  const { phone, pathname } = await openApp({ at: '/support/new' });
+  expect([pathname(), router.canDismiss()]).toEqual(['/support/new', true]);
+
+  await act(() => phone.notifications.tap({ id: 'push', url: 'pannier://earnings' }));
+  await pass();
+
+  expect([pathname(), router.canDismiss()]).toEqual(['/earnings', false]);
+});
+
 test('a code can be resent after a minute, and a lock lifts after fifteen', async () => {
   const { server, pathname } = await openApp({ signedIn: false });
   await type('Phone number or e-mail', '06 12 34 56 78');

@@ -44,6 +44,22 @@ describe('Emergency', () => {
     expect(screen.getByText('Support has been alerted')).toBeOnTheScreen();
   });
 
+  test('stays open when the order behind it ends, until a notification is tapped', async () => {
+    const { rig, phone, server } = withDesk();
+    const { id } = server.orderAt('picked_up');
+    await openApp({ rig, at: `/orders/${id}/navigation` });
+    press('Emergency');
+    act(() => void server.cancel(id));
+    await pass(1000);
+    expect(screen.getByText('This order was cancelled')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: "I'm safe" })).toBeEnabled();
+
+    await act(() => phone.notifications.tap({ id: 'push', url: 'pannier://earnings' }));
+    await pass();
+    expect(screen.queryByText("I'm safe")).toBeNull();
+    expect(phone.dialled).toEqual(['112']);
+  });
+
   test("sends an old position with its age, then the GPS's first fix, and lets the GPS rest", async () => {
     const { rig, phone, server } = withDesk({ onDuty: false });
     await phone.gps.fix({ lat: 48.8, takenAtMs: Date.now() - 600_000 });

@@ -77,6 +77,35 @@ test('riding down an alternative takes it, with no need of a signal', async () =
   expect(ports.report).toHaveBeenLastCalledWith(side);
 });
 
+test('a rider going backwards on the route is told once to turn around, and keeps it', async () => {
+  const { ports, ride, standAt, said } = setOff();
+  await ride([at(0, 0), at(600, 0)]);
+  ports.say.mockClear();
+  await standAt({ ...at(600, 0), heading: 270, speed: 2 }, 3);
+  await ride([at(600, 0), at(620, 0)]);
+  expect(said()).toEqual([]);
+
+  await ride([at(620, 0), at(500, 0)]);
+  await standAt(at(500, 0), 10);
+  await ride([at(500, 0), at(400, 0)]);
+  await ride([at(400, 0), at(500, 0)]);
+  expect(said()).toEqual([
+    'Wrong way. Turn around when it is safe.',
+    expect.stringMatching(/^Continue for/),
+  ]);
+  expect(ports.findRoutes).toHaveBeenCalledOnce();
+});
+
+test('setting off the other way takes an alternative that leads there', async () => {
+  const { ports, ride, standAt, via, said } = setOff();
+  const round = routeThrough([at(0, 0), at(-100, 0), at(-100, 600), STOP], { via: 'Round' });
+  ports.findRoutes.mockResolvedValue([main, round]);
+  await standAt(at(0, 0));
+  await ride([at(0, 0), at(-30, 0)]);
+  expect(via()).toBe('Round');
+  expect(said().join()).not.toContain('Wrong way');
+});
+
 test('an alternative goes once its turning is passed', async () => {
   const { journey, ride } = setOff();
   await ride([at(0, 0), at(180, 0)]);
