@@ -68,7 +68,7 @@ test('Call customer dials the relay, and offers support when it is down', async 
   }
   await expectAccessible(page);
   await saveScreenshots(page, 'call-failed');
-  await page.getByRole('button', { name: 'Contact support' }).click();
+  await page.getByRole('button', { name: 'Ask support' }).click();
   await expect(page).toHaveURL(new RegExp(`/support/new.*${order.id}`));
   expect(await phone.dialled()).toHaveLength(1);
 });

@@ -154,7 +154,7 @@ test('with no route there is a straight line, until guidance comes back by itsel
     await phone.moveTo(riding(line, line.lengthM - 500));
     await page.reload();
     await expect(page.getByTestId('distance-left')).toHaveText('500 m');
-    await expect(page.getByText('No signal')).toBeVisible();
+    await expect(page.getByText('No connection', { exact: true })).toBeVisible();
     await saveScreenshots(page, 'navigation-offline');
     await phone.moveTo(riding(line, line.lengthM));
     await expect(nextTurn(page)).toContainText('You have arrived');

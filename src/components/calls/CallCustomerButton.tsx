@@ -47,7 +47,7 @@ export function CallCustomerButton({ order }: CallCustomerButtonProps): ReactEle
         visible={problem !== undefined}
         title="The call could not be placed"
         message={problem}
-        confirmLabel="Contact support"
+        confirmLabel="Ask support"
         cancelLabel="Close"
         onConfirm={askSupport}
         onCancel={() => setProblem(undefined)}

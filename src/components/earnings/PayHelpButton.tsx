@@ -15,7 +15,7 @@ export function PayHelpButton({ orderId, onLeave }: PayHelpButtonProps): ReactEl
     <Button
       label="Ask support"
       variant="secondary"
-      icon="chatbubble-outline"
+      icon="chatbubbles-outline"
       onPress={() => {
         onLeave();
         router.push({ pathname: '/support/new', params: { category: 'payment', orderId } });

@@ -5,6 +5,7 @@ import { ZoneMap } from '@/src/components/map';
 import { LocationBanner, NotificationsBanner } from '@/src/components/permissions';
 import { StopPlan } from '@/src/components/plan';
 import { SyncLine, SyncNotices } from '@/src/components/sync';
+import { useIsShortScreen } from '@/src/hooks/useIsShortScreen';
 import { useOrders, useRider } from '@/src/store';
 
 import { DutySwitch } from './DutySwitch';
@@ -15,6 +16,7 @@ export function HomeScreen(): ReactElement {
   const rider = useRider();
   const { orders, refresh } = useOrders();
   const [refusals, bringBannerIntoView] = useReducer((count: number) => count + 1, 0);
+  const isShort = useIsShortScreen();
   const onDuty = rider?.onDuty ?? false;
   // An offer lasts a minute, so no standing advice may push it out of sight.
   const hasOffer = orders.some(({ state }) => state === 'offered');
@@ -35,10 +37,11 @@ export function HomeScreen(): ReactElement {
       <SyncNotices />
       {rider?.setOfflineAt && <SetOfflineBanner at={rider.setOfflineAt} />}
       {!hasOffer && permissionBanners}
-      {rider && <ZoneMap />}
+      {rider && !isShort && <ZoneMap />}
       <StopPlan />
       <OrderQueue onDuty={onDuty} />
       {hasOffer && permissionBanners}
+      {rider && isShort && <ZoneMap />}
     </Screen>
   );
 }

@@ -42,7 +42,7 @@ export function ZoneMap(): ReactElement {
       />
       <View className="m-2 flex-row items-center gap-1 self-start rounded-badge border border-line bg-card px-2 py-1">
         <Icon name="location" size={14} color={outsideM > VISIBLE_MOVE_M ? 'warning' : 'accent'} />
-        <Text variant="caption" numberOfLines={1} className="max-w-56">
+        <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3} className="max-w-56">
           {outsideM > VISIBLE_MOVE_M
             ? `${formatDistance(outsideM)} outside ${zone.name}`
             : `Zone: ${zone.name}`}

@@ -22,7 +22,7 @@ export function JourneyNotice({ journey }: JourneyNoticeProps): ReactElement | n
   if (failed) {
     const message = reachable
       ? 'Head for the pin while we keep trying.'
-      : 'Head for the pin until your signal is back.';
+      : 'Head for the pin until the connection is back.';
     return <Banner tone="warning" title="Route unavailable" message={message} />;
   }
   return closed ? <Banner tone="warning" title="A road ahead is closed" /> : null;

@@ -7,7 +7,7 @@ import { useConnection } from '@/src/store';
 import { useJourneyState } from './useJourney';
 
 const REMARKS = {
-  offline: { words: 'No signal', color: 'muted' },
+  offline: { words: 'No connection', color: 'muted' },
   heavy: { words: 'Heavy traffic', color: 'danger' },
   slow: { words: 'Slow traffic', color: 'warning' },
 } as const;

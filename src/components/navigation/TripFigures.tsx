@@ -73,7 +73,11 @@ export function TripFigures({ journey, stop }: TripFiguresProps): ReactElement {
           </Text>
         </View>
         {lateMinutes > 0 && (
-          <Badge tone="warning" icon="time" label={`${formatDuration(lateMinutes * 60)} late`} />
+          <Badge
+            tone="warning"
+            icon="time-outline"
+            label={`${formatDuration(lateMinutes * 60)} late`}
+          />
         )}
         {onTime && <Badge tone="success" icon="checkmark" label="On time" />}
       </View>

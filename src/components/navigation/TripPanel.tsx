@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useGoBack } from '@/src/components/layout';
-import { BagLabel, NextAction } from '@/src/components/orders';
+import { BagLabel, NextAction, OfferBar } from '@/src/components/orders';
 import type { StopWords } from '@/src/components/plan';
 import { Divider, Icon, IconButton, Text } from '@/src/components/ui';
 import type { Journey } from '@/src/services/journey';
@@ -26,6 +26,7 @@ export function TripPanel({ journey, order, stop, words }: TripPanelProps): Reac
   const [sheetOpen, setSheetOpen] = useState(false);
   return (
     <View className="gap-2 px-gutter py-3">
+      <OfferBar />
       {order.state === 'at_store' && order.pickupCode ? (
         <BagLabel code={order.pickupCode} customerFirstName={order.customerFirstName} />
       ) : null}

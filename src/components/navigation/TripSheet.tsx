@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { CallCustomerButton } from '@/src/components/calls';
+import { StopNotes } from '@/src/components/orders';
 import { StopPlan, type StopWords } from '@/src/components/plan';
 import { Banner, Button, Sheet, Text } from '@/src/components/ui';
 import { useServices } from '@/src/providers/ServicesProvider';
@@ -42,9 +43,7 @@ export function TripSheet({ visible, onClose, order, stop, words }: TripSheetPro
   return (
     <Sheet visible={visible} title={words.task} onClose={onClose}>
       {words.address ? <Text selectable>{words.address}</Text> : null}
-      {words.notes ? (
-        <Banner tone="neutral" icon="chatbox-ellipses-outline" message={words.notes} />
-      ) : null}
+      <StopNotes notes={words.notes} />
       <StopPlan onOpen={goToOrder} />
       <Button
         variant="secondary"

@@ -1,6 +1,6 @@
 import type { Stop } from '@pannier/domain';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { useCallback, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'react-redux';
 
 import { useServices } from '@/src/providers/ServicesProvider';
@@ -15,14 +15,17 @@ export function useJourney(stop: Stop): Journey {
   const [journey] = useState(() => store.dispatch(createJourney(stop)));
 
   useFocusEffect(useCallback(() => keepAwake.hold(), [keepAwake]));
-  useEffect(() => {
-    if (stop.reached) return;
-    const end = runJourney(store, journey);
-    return () => {
-      end();
-      speech.stop();
-    };
-  }, [store, journey, speech, stop.reached]);
+  // Only while in front: the other order's Navigation may open above this one.
+  useFocusEffect(
+    useCallback(() => {
+      if (stop.reached) return;
+      const end = runJourney(store, journey);
+      return () => {
+        end();
+        speech.stop();
+      };
+    }, [store, journey, speech, stop.reached]),
+  );
 
   return journey;
 }

@@ -16,7 +16,7 @@ export function DropOffCard({ order }: DropOffCardProps): ReactElement {
   return (
     <StopCard
       icon="home"
-      caption={`Deliver to · ${formatDistance(order.tripDistanceM)} from the store`}
+      caption={`Drop-off · ${formatDistance(order.tripDistanceM)} from the store`}
       name={order.customerFirstName}
       address={onBoard && revealed ? order.dropAddress : order.maskedAddress}
       notes={order.notes}

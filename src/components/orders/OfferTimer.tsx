@@ -27,7 +27,7 @@ export function OfferTimer({ expiresAt }: OfferTimerProps): ReactElement {
           style={[{ flex: 1, transformOrigin: 'left', backgroundColor: palette[color] }, drain]}
         />
       </View>
-      <Text variant="label" color={color} tabular>
+      <Text variant="label" color={color} tabular maxFontSizeMultiplier={1.5}>
         {formatCountdown(secondsLeft)} to accept
       </Text>
     </View>

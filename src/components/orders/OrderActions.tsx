@@ -2,6 +2,7 @@ import type { Order } from '@pannier/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useGoBack } from '@/src/components/layout';
 import { Button } from '@/src/components/ui';
 import { useFailureToast } from '@/src/hooks/useFailureToast';
 import { declineOffer, useAction } from '@/src/store';
@@ -9,14 +10,13 @@ import { declineOffer, useAction } from '@/src/store';
 import { NavigateButton } from './NavigateButton';
 import { NextAction } from './NextAction';
 import { OfferTimer } from './OfferTimer';
-import { useLeaveOrder } from './useLeaveOrder';
 
 interface OrderActionsProps {
   order: Order;
 }
 
 export function OrderActions({ order }: OrderActionsProps): ReactElement {
-  const leave = useLeaveOrder();
+  const goBack = useGoBack();
   const showFailure = useFailureToast();
   const decline = useAction(declineOffer);
   const offered = order.state === 'offered';
@@ -30,7 +30,7 @@ export function OrderActions({ order }: OrderActionsProps): ReactElement {
             variant="outline"
             size="large"
             busy={decline.pending}
-            onPress={() => decline.run(order.id).then(leave, showFailure)}
+            onPress={() => decline.run(order.id).then(goBack, showFailure)}
           />
         ) : (
           <NavigateButton orderId={order.id} />

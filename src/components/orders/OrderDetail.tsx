@@ -12,6 +12,7 @@ import { BagLabel } from './BagLabel';
 import { DropOffCard } from './DropOffCard';
 import { DueLine } from './DueLine';
 import { ItemsCard } from './ItemsCard';
+import { OfferBar } from './OfferBar';
 import { OrderActions } from './OrderActions';
 import { OrderBadges } from './OrderBadges';
 import { PickupCard } from './PickupCard';
@@ -34,6 +35,7 @@ export function OrderDetail({ order }: OrderDetailProps): ReactElement {
       topic={order.state}
       footer={
         <>
+          {!offered && <OfferBar />}
           <SyncLine />
           <OrderActions order={order} />
         </>

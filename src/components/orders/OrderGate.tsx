@@ -2,7 +2,7 @@ import type { Order } from '@pannier/domain';
 import type { ReactElement } from 'react';
 
 import { QueryView, Screen } from '@/src/components/layout';
-import { Bones, Notice, type NoticeProps } from '@/src/components/ui';
+import { Badge, Bones, Notice, type NoticeProps } from '@/src/components/ui';
 import { useOrder } from '@/src/store';
 
 import { DeliveredNotice } from './DeliveredNotice';
@@ -39,7 +39,9 @@ export function OrderGate({ orderId, children }: OrderGateProps): ReactElement {
           {found.ending.state === 'delivered' ? (
             <DeliveredNotice {...found.ending} />
           ) : (
-            <Notice {...(found.ending.state === 'failed' ? FAILED : CANCELLED)} />
+            <Notice {...(found.ending.state === 'failed' ? FAILED : CANCELLED)}>
+              <Badge icon="storefront" label={found.ending.storeName} />
+            </Notice>
           )}
         </OrderClosed>
       );

@@ -8,9 +8,9 @@ interface PickupCardProps {
 }
 
 function captionFor({ state, distanceToStoreM }: Order): string {
-  if (isOnBoard(state)) return 'Collected from';
-  if (state === 'at_store' || distanceToStoreM === null) return 'Collect from';
-  return `Collect from · ${formatDistance(distanceToStoreM)} away`;
+  if (isOnBoard(state)) return 'Picked up at';
+  if (state === 'at_store' || distanceToStoreM === null) return 'Pick-up';
+  return `Pick-up · ${formatDistance(distanceToStoreM)} away`;
 }
 
 export function PickupCard({ order }: PickupCardProps): ReactElement {

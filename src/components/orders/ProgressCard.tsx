@@ -57,7 +57,7 @@ export function ProgressCard({ order }: ProgressCardProps): ReactElement {
                 {STATE_LABELS[step]}
               </Text>
               <Text color="muted" tabular>
-                {time}
+                {stage === 'next' ? 'Next' : time}
               </Text>
             </View>
           );

@@ -25,7 +25,7 @@ export function QueueCard({ order }: QueueCardProps): ReactElement {
         <IconTile icon={onBoard ? 'bag-check' : 'storefront'} solid={!offered} />
         <View className="flex-1">
           <View className="flex-row items-start gap-3">
-            <Text variant="subheading" numberOfLines={3} className="flex-1">
+            <Text variant="subheading" numberOfLines={3} className="min-w-0 flex-1">
               {order.storeName}
             </Text>
             <Text variant="subheading" tabular maxFontSizeMultiplier={1.4}>

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, Icon, type IconName, IconTile, Text } from '@/src/components/ui';
+import { Card, type IconName, IconTile, Text } from '@/src/components/ui';
+
+import { StopNotes } from './StopNotes';
 
 export interface StopCardProps {
   icon: IconName;
@@ -35,12 +37,7 @@ export function StopCard({
           {address ? <Text>{address}</Text> : null}
         </View>
       </View>
-      {notes ? (
-        <View className="flex-row items-start gap-2 rounded-badge bg-warning-soft p-3">
-          <Icon name="chatbox-ellipses-outline" size={20} color="warning" />
-          <Text className="flex-1">{notes}</Text>
-        </View>
-      ) : null}
+      <StopNotes notes={notes} />
       {children}
     </Card>
   );

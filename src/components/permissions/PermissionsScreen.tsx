@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Screen } from '@/src/components/layout';
 import { Button, Explainer, type ExplainerProps, Text } from '@/src/components/ui';
@@ -56,11 +56,14 @@ export function PermissionsScreen(): ReactElement {
             busy={ask.pending}
             onPress={() => ask.run().catch(showFailure)}
           />
-          <Button
-            label="Not now"
-            variant="plain"
-            onPress={() => dispatch(permissionsExplained())}
-          />
+          {/* Google Play wants a way to refuse here. Apple wants only the system's prompt to offer one. */}
+          {Platform.OS !== 'ios' && (
+            <Button
+              label="Not now"
+              variant="plain"
+              onPress={() => dispatch(permissionsExplained())}
+            />
+          )}
         </>
       }
     >

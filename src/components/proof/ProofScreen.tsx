@@ -35,7 +35,7 @@ const OBSTACLES: Record<PinObstacle, BannerProps> = {
   offline: {
     icon: 'cloud-offline',
     title: 'A PIN needs a connection',
-    message: 'Take a photo instead. It is sent once you have signal.',
+    message: 'Take a photo instead. It is sent once there is a connection.',
   },
 };
 
@@ -60,7 +60,7 @@ export function ProofScreen({ order }: ProofScreenProps): ReactElement {
       <CustomerWait order={order} />
       <StopCard
         icon="home"
-        caption={order.pickupCode ? `Hand bag ${order.pickupCode} to` : 'Hand the order to'}
+        caption={order.pickupCode ? `Give bag ${order.pickupCode} to` : 'Give the order to'}
         name={order.customerFirstName}
         address={order.dropAddress}
         notes={order.notes}

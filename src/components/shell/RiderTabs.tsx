@@ -5,15 +5,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadTickets } from '@/src/components/support';
 import { Icon, usePalette } from '@/src/components/ui';
 import { sizes, typeScale } from '@/src/design-system';
+import { useOrders } from '@/src/store';
 
 type TabIcon = 'home' | 'time' | 'wallet' | 'chatbubbles' | 'person';
 
-function tab(title: string, icon: TabIcon, unread = 0): BottomTabNavigationOptions {
+function tab(title: string, icon: TabIcon, count = 0, counted = ''): BottomTabNavigationOptions {
   return {
     title,
-    ...(unread > 0 && {
-      tabBarBadge: unread,
-      tabBarAccessibilityLabel: `${title}, ${unread} unread`,
+    ...(count > 0 && {
+      tabBarBadge: count,
+      tabBarAccessibilityLabel: `${title}, ${count} ${counted}`,
     }),
     tabBarIcon: ({ focused }) => (
       <Icon
@@ -29,6 +30,7 @@ export function RiderTabs(): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const unreadTickets = useUnreadTickets();
+  const offers = useOrders().orders.filter(({ state }) => state === 'offered').length;
   const { size, lineHeight, weight } = typeScale.caption;
   return (
     <Tabs
@@ -43,10 +45,13 @@ export function RiderTabs(): ReactElement {
         tabBarStyle: { height: sizes.tabBar + insets.bottom, paddingTop: 2 },
       }}
     >
-      <Tabs.Screen name="index" options={tab('Home', 'home')} />
+      <Tabs.Screen name="index" options={tab('Home', 'home', offers, 'on offer')} />
       <Tabs.Screen name="history" options={tab('History', 'time')} />
       <Tabs.Screen name="earnings" options={tab('Earnings', 'wallet')} />
-      <Tabs.Screen name="support" options={tab('Support', 'chatbubbles', unreadTickets)} />
+      <Tabs.Screen
+        name="support"
+        options={tab('Support', 'chatbubbles', unreadTickets, 'unread')}
+      />
       <Tabs.Screen name="profile" options={tab('Profile', 'person')} />
     </Tabs>
   );

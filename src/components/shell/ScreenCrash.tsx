@@ -1,4 +1,4 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { type ErrorBoundaryProps, router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/src/components/layout';
@@ -12,7 +12,12 @@ export function ScreenCrash({ retry }: ErrorBoundaryProps): ReactElement {
         icon="construct-outline"
         tone="warning"
         title="This screen stopped working"
-        message="Your orders and pay are safe. If it happens again, tell support."
+        message="Your orders and pay are safe. If it happens again, support can help."
+        action={{
+          label: 'Ask support',
+          icon: 'chatbubbles-outline',
+          onPress: () => router.navigate('/support/new?category=app_problem'),
+        }}
       />
     </Screen>
   );

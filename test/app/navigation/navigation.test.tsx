@@ -1,5 +1,6 @@
 import { DONE } from '@pannier/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
 import { metresFromCentre as at, routeThrough } from '../../stand-ins/routes';
@@ -78,6 +79,41 @@ test('after a pick-up it moves on to the other order’s store, even with no sig
   await press('Picked up');
   await pass(100);
   expect(pathname()).toBe(`/orders/${second.id}/navigation`);
+});
+
+test('an offer shows on Navigation, and declining it leads back to the ride', async () => {
+  const rig = setUpRouting();
+  const order = rig.server.orderAt('picked_up', TO_DOOR);
+  const { pathname } = await navigate(rig, order);
+  act(() => void rig.server.offer());
+  await pass();
+  await press(/New offer/);
+  await press('Decline');
+  expect(pathname()).toBe(`/orders/${order.id}/navigation`);
+  expect(screen.queryByText(/New offer/)).toBeNull();
+});
+
+test('only the Navigation in front speaks', async () => {
+  const rig = setUpRouting();
+  const [first, second] = [1, 2].map(() => rig.server.orderAt('picked_up', TO_DOOR));
+  const { phone } = await navigate(rig, first);
+  act(() => router.push(`/orders/${second.id}/navigation`));
+  await moveTo(rig, at(0, 0));
+  await moveTo(rig, at(420, 0));
+  expect(phone.spoken.filter((said) => said.startsWith('In 200 metres'))).toHaveLength(1);
+});
+
+test('when one of two orders ends, one tap leads on to the other', async () => {
+  const rig = setUpRouting();
+  const [first, second] = [rig.server.orderAt('picked_up'), rig.server.orderAt('picked_up')];
+  const { pathname } = await navigate(rig, first);
+  act(() => void rig.server.cancel(first.id));
+  await pass();
+  await pass(1000);
+  await press('Navigate');
+  expect(pathname()).toBe(`/orders/${second.id}/navigation`);
+  await press('Close navigation');
+  expect(pathname()).toBe('/');
 });
 
 test('Home says what an offer adds, and lists the stops once there are two orders', async () => {

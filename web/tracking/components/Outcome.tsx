@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Notice, type NoticeProps } from '../../shared';
 import { clockTime, headline, riderName } from '../wording';
 
-const ASK_THE_SHOP = 'For a refund or a new delivery, contact the shop that you ordered from.';
+const ASK_THE_STORE = 'For a refund or a new delivery, contact the store that you ordered from.';
 
 export interface OutcomeProps {
   tracking: Tracking;
@@ -13,9 +13,9 @@ export interface OutcomeProps {
 
 function describe(tracking: Tracking): Omit<NoticeProps, 'title'> {
   const { state, timeline, asOf, timezone } = tracking;
-  if (state === 'cancelled') return { icon: close, tone: 'neutral', message: ASK_THE_SHOP };
+  if (state === 'cancelled') return { icon: close, tone: 'neutral', message: ASK_THE_STORE };
   if (state === 'failed') {
-    return { icon: alertOutline, tone: 'warning', message: `We are sorry. ${ASK_THE_SHOP}` };
+    return { icon: alertOutline, tone: 'warning', message: `We are sorry. ${ASK_THE_STORE}` };
   }
   const weekday = (at: string): string =>
     new Date(at).toLocaleDateString('en-GB', { weekday: 'long', timeZone: timezone });

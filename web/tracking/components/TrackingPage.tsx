@@ -15,7 +15,7 @@ const DEAD_LINKS: Record<number, NoticeProps> = {
     icon: linkOutline,
     title: 'This link does not work',
     message:
-      'Part of it may be missing. Open it again from your message, or ask the shop that you ordered from.',
+      'Part of it may be missing. Open it again from your message, or ask the store that you ordered from.',
   },
   410: {
     icon: timeOutline,
