@@ -14,6 +14,8 @@ const light = {
   warning: '#8A5A00',
   /** Kept for urgent, emergency, heavy traffic and errors. */
   danger: '#B42318',
+  /** Rating stars. They are no text, so they can be brighter than `warning`. */
+  star: '#C27C00',
   accentSoft: '#E0F0F6',
   successSoft: '#E6F5EC',
   warningSoft: '#FFF6E0',
@@ -39,6 +41,7 @@ const dark: Palette = {
   success: '#62C996',
   warning: '#EDBB52',
   danger: '#FF8074',
+  star: '#EDBB52',
   accentSoft: '#10333F',
   successSoft: '#102F25',
   warningSoft: '#30280F',

@@ -57,7 +57,7 @@ export const LINE_EDGE_WIDTH = 1.5;
 export const lineLooks: Record<MapLineKind, LineLook> = {
   alternative: {
     width: 6,
-    colors: { light: ['#B3C7CF', '#708E99'], dark: ['#6B8C99', '#061217'] },
+    colors: { light: ['#B3C7CF', '#708E99'], dark: ['#93A9B2', '#061217'] },
   },
   straight: {
     width: 5,

@@ -33,7 +33,8 @@ describe.each(Object.entries(palettes))('the %s palette', (_, palette) => {
     expect(contrast(palette[text], palette[ground])).toBeGreaterThanOrEqual(5);
   });
 
-  test.each(GROUNDS)("a control's edge shows on %s", (ground) => {
+  test.each(GROUNDS)("a control's edge and a star show on %s", (ground) => {
     expect(contrast(palette.edge, palette[ground])).toBeGreaterThanOrEqual(3);
+    expect(contrast(palette.star, palette[ground])).toBeGreaterThanOrEqual(3);
   });
 });

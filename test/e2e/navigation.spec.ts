@@ -158,6 +158,7 @@ test('with no route there is a straight line, until guidance comes back by itsel
     await saveScreenshots(page, 'navigation-offline');
     await phone.moveTo(riding(line, line.lengthM));
     await expect(nextTurn(page)).toContainText('You have arrived');
+    await expect(page.getByTestId('time-left')).toBeHidden();
   });
 });
 
@@ -206,8 +207,10 @@ test.describe('traffic', () => {
     await closeRoad(world.db, followed().slice(1300, 1700));
     await expect(page.getByText('A road ahead is closed')).toBeVisible();
     await saveScreenshots(page, 'navigation-closure');
+    const promisedMinutes = await minutesLeft(page);
     await page.getByRole('button', { name: /Take the detour/ }).click();
     await expect(page.getByText('A road ahead is closed')).toBeHidden();
+    expect(await minutesLeft(page)).toBe(promisedMinutes);
     await expect.poll(() => new Set(reported).size).toBe(3);
   });
 });

@@ -29,7 +29,6 @@ async function tokenStylesheet(): Promise<string> {
   return `
     :root {
       --gutter: ${px(GUTTER)};
-      --color-gold: ${palettes.dark.warning};
       --color-brand: ${palettes.light.accent};
       ${family('', colorVariables('light'), String)}
       ${family('--font-', typeScale, font)}

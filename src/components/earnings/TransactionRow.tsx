@@ -53,12 +53,13 @@ export function TransactionRow({
           </Text>
         </View>
         <View className="flex-row gap-3">
-          <Text variant="detail" color="muted" numberOfLines={1} className="flex-1">
+          <Text variant="detail" color="muted" numberOfLines={2} className="min-w-0 flex-1">
             {storeName ? `${clock(at)} · ${storeName}` : clock(at)}
           </Text>
           <Text
             variant={status === 'completed' ? 'detail' : 'label'}
             color={STATUSES[status].color}
+            maxFontSizeMultiplier={1.3}
           >
             {STATUSES[status].name}
           </Text>

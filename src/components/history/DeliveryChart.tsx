@@ -33,7 +33,7 @@ export function DeliveryChart({ history, today, onChoose }: DeliveryChartProps):
           Deliveries by {unit}
         </Text>
         <Text variant="label" tabular>
-          {formatMoney(summary.earned, currency)} pay
+          {formatMoney(summary.earned, currency)} in pay
         </Text>
       </View>
       {/* Wider than the gutter, so that each of seven bars is a thumb wide on a small phone. */}

@@ -16,7 +16,7 @@ export function Stars({ stars, size = 15 }: StarsProps): ReactElement {
           key={star}
           name={star <= stars ? 'star' : 'star-outline'}
           size={size}
-          color={star <= stars ? 'warning' : 'edge'}
+          color={star <= stars ? 'star' : 'edge'}
         />
       ))}
     </View>

@@ -31,7 +31,7 @@ export function SummaryTiles({
             <Text variant="title" tabular>
               {value ?? '–'}
             </Text>
-            {starred && <Icon name="star" size={16} color="warning" />}
+            {starred && <Icon name="star" size={16} color="star" />}
           </View>
           <Text variant="detail" color="muted">
             {label}

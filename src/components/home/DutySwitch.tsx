@@ -11,7 +11,7 @@ import { classes } from '@/src/utils/classes';
 
 function describeDuty(onDuty: boolean, activeCount: number): string {
   if (!onDuty) return activeCount > 0 ? 'No new offers while you finish' : 'Tap to go online';
-  return activeCount < MAX_ACTIVE_ORDERS ? 'Ready for offers' : 'Finish an order to get more';
+  return activeCount < MAX_ACTIVE_ORDERS ? 'Ready for offers' : 'No room for more offers';
 }
 
 interface DutySwitchProps {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AppMap } from '@/src/components/map';
 import type { StopWords } from '@/src/components/plan';
+import { useIsShortScreen } from '@/src/hooks/useIsShortScreen';
 import type { Journey } from '@/src/services/journey';
 
 import { calloutsFor } from './callouts';
@@ -28,6 +29,7 @@ export function JourneyMap({
   viewpoint,
   ...frame
 }: JourneyMapProps): ReactElement {
+  const isShort = useIsShortScreen();
   const state = useJourneyState(journey, (whole) => whole);
   const followed = stop.reached || state.search === 'failed' ? null : state.followed;
   const ways = followed ? [followed, ...state.alternatives] : [];
@@ -36,7 +38,8 @@ export function JourneyMap({
   const markers: MapMarker[] = [
     { id: 'stop', kind: words.pin, label: words.name, position: stop.point },
   ];
-  if (followed) markers.push(...calloutsFor(followed, state.alternatives));
+  // On a small map they would hide the routes that they name.
+  if (followed && !isShort) markers.push(...calloutsFor(followed, state.alternatives));
   if (rider && !stop.reached) markers.push({ id: 'rider', kind: 'rider', label: 'You', ...rider });
 
   function camera(): MapCamera {

@@ -16,7 +16,11 @@ export function JourneyNotice({ journey }: JourneyNoticeProps): ReactElement | n
   const { reachable } = useConnection();
   const locationProblem = useLocationProblem();
   const failed = useJourneyState(journey, ({ search }) => search === 'failed');
-  const closed = useJourneyState(journey, (state) => state.closed);
+  // Where there is a detour, its button tells of the closure.
+  const closed = useJourneyState(
+    journey,
+    (state) => state.closed && state.alternatives.length === 0,
+  );
 
   if (locationProblem && locationProblem !== 'foregroundOnly') return <LocationBanner />;
   if (failed) {
@@ -25,5 +29,7 @@ export function JourneyNotice({ journey }: JourneyNoticeProps): ReactElement | n
       : 'Head for the pin until the connection is back.';
     return <Banner tone="warning" title="Route unavailable" message={message} />;
   }
-  return closed ? <Banner tone="warning" title="A road ahead is closed" /> : null;
+  return closed ? (
+    <Banner tone="warning" title="A road ahead is closed" message="We found no way around it." />
+  ) : null;
 }

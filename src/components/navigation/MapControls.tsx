@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '@/src/components/ui';
+import { useIsShortScreen } from '@/src/hooks/useIsShortScreen';
 import { useServices } from '@/src/providers/ServicesProvider';
 import { useKept } from '@/src/store';
 import { keptMute } from '@/src/store/journeys';
@@ -15,6 +16,7 @@ interface MapControlsProps {
 
 export function MapControls({ viewpoint, onViewpoint }: MapControlsProps): ReactElement {
   const { speech } = useServices();
+  const FollowButton = useIsShortScreen() ? IconButton : Button;
   const [muted = false, saveMuted] = useKept(keptMute);
   const toggleVoice = (): void => {
     speech.stop();
@@ -30,7 +32,7 @@ export function MapControls({ viewpoint, onViewpoint }: MapControlsProps): React
           onPress={() => onViewpoint('overview')}
         />
       ) : (
-        <Button
+        <FollowButton
           variant="outline"
           icon="navigate"
           label="Re-centre"

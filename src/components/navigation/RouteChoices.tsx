@@ -8,6 +8,12 @@ import { classes } from '@/src/utils/classes';
 import { timeDifference } from './callouts';
 import { useJourneyState } from './useJourney';
 
+const LOOKS = {
+  other: { ground: 'border-edge bg-card', icon: undefined, color: 'accent' },
+  faster: { ground: 'border-success bg-success-soft', icon: 'flash', color: 'success' },
+  detour: { ground: 'border-warning bg-warning-soft', icon: 'warning', color: 'warning' },
+} as const;
+
 interface RouteChoicesProps {
   journey: Journey;
 }
@@ -21,13 +27,16 @@ export function RouteChoices({ journey }: RouteChoicesProps): ReactElement | nul
   if (!state || !state.followed) return null;
   const { followed, alternatives, offering, closed } = state;
   const urged = offering || closed;
+  const { ground, icon, color } = closed ? LOOKS.detour : LOOKS[offering ? 'faster' : 'other'];
 
   return (
     <View role={urged ? 'alert' : undefined} className="flex-row items-center gap-2">
       {alternatives.slice(0, urged ? 1 : undefined).map((way) => {
-        const title = closed ? 'Take the detour' : timeDifference(way, followed);
+        const title = closed ? 'A road ahead is closed' : timeDifference(way, followed);
         const { via } = way.course.route;
-        const detail = via ? `via ${via}` : 'Another way';
+        const detail =
+          [closed && 'Take the detour', via && `via ${via}`].filter(Boolean).join(' ') ||
+          'Another way';
         return (
           <Pressable
             key={way.id}
@@ -36,10 +45,10 @@ export function RouteChoices({ journey }: RouteChoicesProps): ReactElement | nul
             onPress={() => journey.choose(way.id)}
             className={classes(
               'min-h-target flex-1 flex-row items-center gap-2 rounded-card border px-3 py-1 active:opacity-70',
-              urged ? 'border-success bg-success-soft' : 'border-edge bg-card',
+              ground,
             )}
           >
-            {urged && <Icon name="flash" size={20} color="success" />}
+            {icon && <Icon name={icon} size={20} color={color} />}
             <View className="flex-1">
               <Text variant="strong" tabular numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {title}
@@ -49,11 +58,7 @@ export function RouteChoices({ journey }: RouteChoicesProps): ReactElement | nul
               </Text>
             </View>
             {(urged || alternatives.length === 1) && (
-              <Text
-                variant="label"
-                color={urged ? 'success' : 'accent'}
-                maxFontSizeMultiplier={1.3}
-              >
+              <Text variant="label" color={color} maxFontSizeMultiplier={1.3}>
                 Switch
               </Text>
             )}

@@ -31,13 +31,13 @@ export function TripFigures({ journey, stop }: TripFiguresProps): ReactElement {
   const vehicle = useRider()?.vehicleType ?? 'bike';
 
   function read<Figure>(
-    { fix, followed, search }: JourneyState,
+    { fix, followed, alternatives, closed, search }: JourneyState,
     show: (left: Left) => Figure,
   ): Figure | undefined {
     if (fix && search === 'failed') return show(estimateRide(fix, stop.point, vehicle));
-    return followed
-      ? show({ durationS: followed.guidance.leftS, distanceM: followed.guidance.leftM })
-      : undefined;
+    // A closed route leads nowhere, so its figures are the detour's.
+    const way = closed ? alternatives[0] : followed;
+    return way ? show({ durationS: way.guidance.leftS, distanceM: way.guidance.leftM }) : undefined;
   }
   const estimated = useJourneyState(journey, ({ search }) => search === 'failed');
   const time = useJourneyState(journey, (state) =>

@@ -6,12 +6,13 @@ import { useGoBack } from '@/src/components/layout';
 import { BagLabel, NextAction, OfferBar } from '@/src/components/orders';
 import type { StopWords } from '@/src/components/plan';
 import { Divider, Icon, IconButton, Text } from '@/src/components/ui';
-import type { Journey } from '@/src/services/journey';
+import { hasArrived, type Journey } from '@/src/services/journey';
 
 import { JourneyNotice } from './JourneyNotice';
 import { RouteChoices } from './RouteChoices';
 import { TripFigures } from './TripFigures';
 import { TripSheet } from './TripSheet';
+import { useJourneyState } from './useJourney';
 
 interface TripPanelProps {
   journey: Journey;
@@ -24,13 +25,14 @@ interface TripPanelProps {
 export function TripPanel({ journey, order, stop, words }: TripPanelProps): ReactElement {
   const goBack = useGoBack();
   const [sheetOpen, setSheetOpen] = useState(false);
+  const arrived = useJourneyState(journey, hasArrived) || stop.reached;
   return (
     <View className="gap-2 px-gutter py-3">
       <OfferBar />
       {order.state === 'at_store' && order.pickupCode ? (
         <BagLabel code={order.pickupCode} customerFirstName={order.customerFirstName} />
       ) : null}
-      {!stop.reached && (
+      {!arrived && (
         <>
           <JourneyNotice journey={journey} />
           <RouteChoices journey={journey} />
@@ -52,7 +54,7 @@ export function TripPanel({ journey, order, stop, words }: TripPanelProps): Reac
               {words.address}
             </Text>
           ) : null}
-          {stop.reached && words.notes ? (
+          {arrived && words.notes ? (
             <Text variant="detail" numberOfLines={3} maxFontSizeMultiplier={1.4} className="pt-1">
               {words.notes}
             </Text>

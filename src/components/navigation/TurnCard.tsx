@@ -5,7 +5,8 @@ import { ActivityIndicator, View } from 'react-native';
 import type { StopWords } from '@/src/components/plan';
 import { Icon, type IconName, Text, usePalette } from '@/src/components/ui';
 import { pinLooks } from '@/src/design-system/mapLook';
-import { type Journey, type JourneyState, mustTurnRound } from '@/src/services/journey';
+import { useIsShortScreen } from '@/src/hooks/useIsShortScreen';
+import { hasArrived, type Journey, type JourneyState, mustTurnRound } from '@/src/services/journey';
 import { classes } from '@/src/utils/classes';
 
 import { useSignLook } from './signLook';
@@ -22,8 +23,9 @@ interface Sign {
   icon?: IconName;
 }
 
-function signFor({ fix, followed, search }: JourneyState, stop: Stop, words: StopWords): Sign {
-  if (stop.reached || (search === 'none' && followed?.guidance.arrived)) {
+function signFor(state: JourneyState, stop: Stop, words: StopWords): Sign {
+  const { fix, followed, search } = state;
+  if (stop.reached || hasArrived(state)) {
     return { icon: pinLooks[words.pin].icon, headline: 'You have arrived', detail: words.task };
   }
   if (!fix) return { headline: 'Finding you…', detail: 'Waiting for a GPS signal' };
@@ -58,6 +60,7 @@ interface TurnCardProps {
 /** The next turn, to be read at a glance: arrow, distance, street. */
 export function TurnCard({ journey, stop, words }: TurnCardProps): ReactElement {
   const palette = usePalette();
+  const isShort = useIsShortScreen();
   const { ground, color } = useSignLook();
   const state = useJourneyState(journey, (whole) => whole);
   const { headline, detail, step, icon } = signFor(state, stop, words);
@@ -66,7 +69,11 @@ export function TurnCard({ journey, stop, words }: TurnCardProps): ReactElement 
       accessible
       role="heading"
       aria-label={`${headline}: ${step?.instruction ?? detail}`}
-      className={classes('min-h-28 flex-row items-center gap-4 rounded-sheet px-4 py-2', ground)}
+      className={classes(
+        'flex-row items-center gap-4 rounded-sheet px-4 py-2',
+        isShort ? 'min-h-20' : 'min-h-28',
+        ground,
+      )}
     >
       {step && <TurnArrow step={step} size={60} color={color} />}
       {icon && <Icon name={icon} size={40} color={color} />}

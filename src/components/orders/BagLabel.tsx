@@ -19,7 +19,7 @@ interface BagLabelProps {
 export function BagLabel({ code, customerFirstName }: BagLabelProps): ReactElement {
   return (
     <View accessible className="gap-1 rounded-card bg-accent px-4 py-5">
-      <Text variant="label" color="onAccent" className="text-center">
+      <Text variant="label" color="onAccent" maxFontSizeMultiplier={1.4} className="text-center">
         Bag label
       </Text>
       <Text
@@ -31,7 +31,7 @@ export function BagLabel({ code, customerFirstName }: BagLabelProps): ReactEleme
       >
         {code}
       </Text>
-      <Text color="onAccent" className="text-center">
+      <Text color="onAccent" maxFontSizeMultiplier={1.4} className="text-center">
         for {customerFirstName}
       </Text>
     </View>

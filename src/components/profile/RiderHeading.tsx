@@ -25,7 +25,9 @@ export function RiderHeading({ rider }: RiderHeadingProps): ReactElement {
         </Text>
       </View>
       <View className="flex-1">
-        <Text variant="heading">{rider.displayName}</Text>
+        <Text variant="heading" maxFontSizeMultiplier={1.5}>
+          {rider.displayName}
+        </Text>
         <Text variant="detail" color="muted">
           {rider.phone}
         </Text>

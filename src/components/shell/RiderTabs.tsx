@@ -37,7 +37,7 @@ export function RiderTabs(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: palette.muted,
-        tabBarBadgeStyle: { color: palette.onAccent, fontWeight: weight },
+        tabBarBadgeStyle: { color: palette.onAccent, fontWeight: weight, end: -12 },
         tabBarLabelPosition: 'below-icon',
         // Five labels share 320 points. On iOS a long press shows one enlarged.
         tabBarAllowFontScaling: false,

@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { QueryView, Screen, usePullToRefresh } from '@/src/components/layout';
+import { SyncLine } from '@/src/components/sync';
 import { Button } from '@/src/components/ui';
 import { GUTTER } from '@/src/design-system';
 import { useAppSelector } from '@/src/store';
@@ -22,7 +23,10 @@ export function TicketsScreen(): ReactElement {
       title="Support"
       scroll={false}
       footer={
-        <Button label="New ticket" icon="add" onPress={() => router.navigate('/support/new')} />
+        <>
+          <SyncLine />
+          <Button label="New ticket" icon="add" onPress={() => router.navigate('/support/new')} />
+        </>
       }
     >
       <QueryView

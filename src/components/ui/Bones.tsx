@@ -32,10 +32,10 @@ export function Bones({ cards = 3, lead }: BonesProps): ReactElement {
         {lead && <View className="h-40 rounded-card bg-fill" />}
         {Array.from({ length: cards }, (_, index) => (
           <Card key={index} className="flex-row items-center">
-            <View className="h-tile w-tile rounded-card bg-fill" />
+            <View className="h-tile w-tile rounded-card bg-line" />
             <View className="flex-1 gap-2">
-              <View className="h-4 w-3/4 rounded bg-fill" />
-              <View className="h-3 w-1/2 rounded bg-fill" />
+              <View className="h-4 w-3/4 rounded bg-line" />
+              <View className="h-3 w-1/2 rounded bg-line" />
             </View>
             <View className="h-5 w-12 rounded bg-fill" />
           </Card>

@@ -37,6 +37,8 @@ export function Segments<Value extends string>({
               <Text
                 variant="label"
                 color={chosen ? 'onAccent' : 'ink'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.5}
                 className="text-center"
               >

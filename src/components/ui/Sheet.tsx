@@ -64,7 +64,12 @@ export function Sheet({
             <View collapsable={false} className="pb-1 pl-gutter pr-1 pt-2">
               <View className="mr-3 h-1 w-10 self-center rounded-full bg-line" />
               <View className="flex-row items-center gap-2">
-                <Text role="heading" variant="heading" className="flex-1">
+                <Text
+                  role="heading"
+                  variant="heading"
+                  maxFontSizeMultiplier={1.3}
+                  className="flex-1"
+                >
                   {title}
                 </Text>
                 <IconButton icon="close" label="Close" onPress={onClose} />

@@ -85,6 +85,7 @@ export function TextField({
           // A size with no line height: iOS sets a field's text off centre when given one.
           className={classes(
             'max-h-40 min-w-0 flex-1 p-3 text-ink web:outline-none',
+            input.multiline && 'web:[field-sizing:content]',
             large ? 'text-[28px] font-bold' : 'text-[16px]',
             input.multiline && !hideLabel ? 'min-h-24' : 'min-h-target',
           )}

@@ -1,4 +1,4 @@
 export * from './Journey';
-export type { JourneyState } from './journeyState';
+export { hasArrived, type JourneyState } from './journeyState';
 export { isOn, mustTurnRound, secondsSlower, type Way } from './way';
 export type { KeptJourney } from './ports';

@@ -86,6 +86,10 @@ export function withTraffic(
   return { ...state, followed, alternatives, closed, offering: gains === true };
 }
 
+export function hasArrived({ followed, search }: JourneyState): boolean {
+  return search === 'none' && followed?.guidance.arrived === true;
+}
+
 /** The route is done, and the rider is looking for the door. */
 export function isAtDoorstep({ followed, fix }: JourneyState, stop: Point): boolean {
   if (!followed?.guidance.arrived || !fix) return false;

@@ -45,12 +45,13 @@ test('a notification opens its order also when the app was started by a link', a
 
 test('a screen opened by a link has Home beneath it, and a tab is never stacked on it', async () => {
   const { phone, pathname } = await openApp({ at: '/support/new' });
-  expect([pathname(), router.canDismiss()]).toEqual(['/support/new', true]);
+  expect([pathname(), router.canGoBack()]).toEqual(['/support/new', true]);
 
-  await act(() => phone.notifications.tap({ id: 'push', url: 'pannier://earnings' }));
-  await pass();
-
-  expect([pathname(), router.canDismiss()]).toEqual(['/earnings', false]);
+  for (const tab of ['earnings', '']) {
+    await act(() => phone.notifications.tap({ id: `push ${tab}`, url: `pannier://${tab}` }));
+    await pass();
+    expect([pathname(), router.canDismiss()]).toEqual([`/${tab}`, false]);
+  }
 });
 
 test('a code can be resent after a minute, and a lock lifts after fifteen', async () => {

@@ -29,11 +29,10 @@
   scale: 0.88;
 }
 
-/* Gold is too pale on white by itself, so the outline carries the contrast. */
 .picker [data-lit='true'] svg,
 .given svg {
-  fill: var(--color-gold);
-  stroke: var(--color-warning);
+  fill: var(--color-star);
+  stroke: var(--color-star);
   stroke-width: 20px;
 }
 
