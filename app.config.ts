@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withInfoPlist } from 'expo/config-plugins';
+import { withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -38,7 +38,6 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   plugins: [
@@ -92,8 +91,18 @@ const config: ExpoConfig = {
   extra: { serverUrl: process.env.PANNIER_SERVER_URL },
 };
 
-// expo-task-manager also asks for background fetch, which Pannier does not use.
-export default withInfoPlist(config, (mod) => {
-  mod.modResults.UIBackgroundModes = ['location'];
+// expo-image-picker opens no camera without this permission before Android 10, and needs none after.
+const withCameraStorage = withAndroidManifest(config, (mod) => {
+  for (const { $ } of mod.modResults.manifest['uses-permission'] ?? []) {
+    if ($['android:name'].endsWith('WRITE_EXTERNAL_STORAGE')) {
+      Object.assign($, { 'android:maxSdkVersion': '28', 'tools:replace': 'android:maxSdkVersion' });
+    }
+  }
+  return mod;
+});
+
+// A locked iPhone speaks directions only with `audio`. expo-task-manager's `fetch` is not used.
+export default withInfoPlist(withCameraStorage, (mod) => {
+  mod.modResults.UIBackgroundModes = ['audio', 'location'];
   return mod;
 });

@@ -9,8 +9,12 @@ import type { Camera } from '@/src/services';
 export const camera: Camera = {
   async takePhoto() {
     if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
-    const { assets } = await launchCameraAsync({ mediaTypes: 'images' });
-    return assets?.[0] ?? 'cancelled';
+    return launchCameraAsync({ mediaTypes: 'images' }).then(
+      ({ assets }) => assets?.[0] ?? 'cancelled',
+      // Before Android 10 this also asks for storage, which the rider can refuse.
+      (error) =>
+        error.code === 'ERR_USER_REJECTED_PERMISSIONS' ? 'denied' : Promise.reject(error),
+    );
   },
   async recoverPhoto() {
     const result = await getPendingResultAsync();

@@ -17,6 +17,8 @@ const ANDROID_PERMISSIONS = [
   // The location task's jobs are persisted, which Android allows only with this.
   'RECEIVE_BOOT_COMPLETED',
   'VIBRATE',
+  // The camera needs it before Android 10.
+  'WRITE_EXTERNAL_STORAGE',
 ];
 
 const IOS_EXPLANATIONS = [
@@ -48,6 +50,7 @@ function checkAndroid(main: string) {
   const held = [...new Set(asked)].filter((name) => !removed.includes(name));
 
   assert.deepEqual(held.sort(), ANDROID_PERMISSIONS);
+  assert.match(manifest, /WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"/);
   assert.match(manifest, /android:usesCleartextTraffic="false"/);
   assert.match(manifest, /android:allowBackup="false"/);
   assert.ok(existsSync(join(main, 'res/raw/offer.wav')), "Android lacks the offer's ring");
@@ -63,7 +66,10 @@ function checkIos(app: string) {
     info,
     /NSAppTransportSecurity<\/key><dict><key>NSAllowsArbitraryLoads<\/key><false\/><\/dict>/,
   );
-  assert.match(info, /UIBackgroundModes<\/key><array><string>location<\/string><\/array>/);
+  assert.match(
+    info,
+    /UIBackgroundModes<\/key><array><string>audio<\/string><string>location<\/string><\/array>/,
+  );
   assert.ok(existsSync(join(app, 'offer.wav')), "iOS lacks the offer's ring");
 }
 
