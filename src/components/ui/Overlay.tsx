@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { GUTTER } from '@/src/design-system';
 import { classes } from '@/src/utils/classes';
@@ -16,17 +17,42 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/**
- * The dimmed window behind a sheet or dialog. It has no system animation, because iOS drops a
- * modal that is opened while another is still sliding away.
- */
+/** The dimmed window behind a sheet or dialog. */
 export function Overlay({ label, onClose, className, children }: OverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
 
   // Left open, it would cover the screen that a tapped notification brings up.
   useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
+  // A keyboard that is already up would hide it, and only a modal closes that by itself.
+  useEffect(() => {
+    if (Platform.OS === 'ios') Keyboard.dismiss();
+  }, []);
 
+  const content = (
+    <ThemeScope>
+      <View className="flex-1 bg-scrim">
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <View
+            onAccessibilityEscape={onClose}
+            className={classes('flex-1', className)}
+            style={{ paddingTop: insets.top + GUTTER }}
+          >
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={onClose}
+              className="absolute inset-0 web:outline-none"
+            />
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+      </View>
+    </ThemeScope>
+  );
+
+  // iOS changes one modal at a time: a dialog that closes with its sheet would leave that frozen.
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
   return (
     <Modal
       transparent
@@ -35,25 +61,7 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
       aria-label={label}
       onRequestClose={onClose}
     >
-      <ThemeScope>
-        <View className="flex-1 bg-scrim">
-          <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-            <View
-              onAccessibilityEscape={onClose}
-              className={classes('flex-1', className)}
-              style={{ paddingTop: insets.top + GUTTER }}
-            >
-              <Pressable
-                aria-hidden
-                tabIndex={-1}
-                onPress={onClose}
-                className="absolute inset-0 web:outline-none"
-              />
-              {children}
-            </View>
-          </KeyboardAvoidingView>
-        </View>
-      </ThemeScope>
+      {content}
     </Modal>
   );
 }
