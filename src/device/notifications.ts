@@ -89,4 +89,5 @@ export const notifications: Notifications = {
     });
   },
   dismiss: Expo.dismissNotificationAsync,
+  dismissAll: Expo.dismissAllNotificationsAsync,
 };

@@ -26,4 +26,6 @@ export interface Notifications {
   /** Shows an offer with its ring, as its push would. */
   ring(offer: OfferRing): Promise<void>;
   dismiss(id: string): Promise<void>;
+  /** Clears the pushes that the system shows, too. */
+  dismissAll(): Promise<void>;
 }

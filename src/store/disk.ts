@@ -26,7 +26,8 @@ export interface Disk {
   read<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined>;
   write(key: string, value: unknown): Promise<void>;
   remove(key: string): Promise<void>;
-  removeFolder(folder: string): Promise<void>;
+  /** Leaves the folder inside it that is named `spared`. */
+  removeFolder(folder: string, spared?: string): Promise<void>;
 }
 
 function valueOf(stored: string | null | undefined): unknown {
@@ -55,9 +56,11 @@ export function createDisk(storage: KeyValueStorage): Disk {
     write: (key, value) =>
       inTurn(() => storage.setItem(key, JSON.stringify({ format: FORMAT, value }))),
     remove: (key) => inTurn(() => storage.removeItem(key)),
-    removeFolder: (folder) =>
+    removeFolder: (folder, spared) =>
       inTurn(async () => {
-        await Promise.all((await keysIn(folder)).map((key) => storage.removeItem(key)));
+        const keys = await keysIn(folder);
+        const doomed = spared ? keys.filter((key) => !key.startsWith(folder + spared)) : keys;
+        await Promise.all(doomed.map((key) => storage.removeItem(key)));
       }),
   };
 }

@@ -8,6 +8,7 @@ import { valueForgotten, valueKept } from './slices/keptSlice';
 import type { AppThunk, RootState } from './store';
 
 const ORDER_FOLDER = 'order';
+export const UNSENT_FOLDER = 'unsent/';
 
 /** A value of the signed-in rider that is still there after a restart. Sign-out wipes it. */
 export interface Kept<Value> {
@@ -22,6 +23,8 @@ export interface Kept<Value> {
 interface KeptOptions {
   /** The id is an active order's, and the value is forgotten when that order ends. */
   perOrder?: boolean;
+  /** The server has no copy, so it outlasts a sign-out and waits for the same rider. */
+  unsent?: boolean;
 }
 
 function forgetKey(key: string): AppThunk<Promise<void>> {
@@ -35,9 +38,10 @@ function forgetKey(key: string): AppThunk<Promise<void>> {
 export function defineKept<Value>(
   name: string,
   schema: z.ZodType<Value>,
-  { perOrder }: KeptOptions = {},
+  { perOrder, unsent }: KeptOptions = {},
 ): Kept<Value> {
-  const keyOf = (id = ''): string => (perOrder ? `${ORDER_FOLDER}/${id}/${name}` : `${name}/${id}`);
+  const keyOf = (id = ''): string =>
+    perOrder ? `${ORDER_FOLDER}/${id}/${name}` : `${unsent ? UNSENT_FOLDER : ''}${name}/${id}`;
   const recordSchema = z.object({ value: schema, savedAtMs: z.number() });
   const parse = weakMapMemoize((record: unknown) => recordSchema.safeParse(record).data);
 

@@ -20,4 +20,5 @@ export const notifications: Notifications = {
   ring: async ({ title, body, url }) =>
     handset.record({ kind: 'rang', text: `${title} · ${body}`, url }),
   dismiss: async () => undefined,
+  dismissAll: async () => undefined,
 };

@@ -25,6 +25,8 @@ import { Receipt } from './Receipt';
 import { usePayoutRequest } from './usePayoutRequest';
 
 const UNCONFIRMED = 'It will not be paid twice.';
+const UNANSWERED =
+  'If your last request went through, you will see that payout and no second one is made.';
 
 interface PayoutSheetProps {
   visible: boolean;
@@ -45,7 +47,10 @@ export function PayoutSheet({
     resolver: zodResolver(payoutFormSchema(allowance)),
     defaultValues: { amount: '' },
   });
-  const { send, sending, failure, unconfirmed } = usePayoutRequest(visible, onRequested);
+  const { send, sending, failure, unconfirmed, unanswered } = usePayoutRequest(
+    visible,
+    onRequested,
+  );
 
   const text = useWatch({ control, name: 'amount' });
   const { amount = 0, readings } = readTypedAmount(text, currency);
@@ -80,6 +85,9 @@ export function PayoutSheet({
         />
       }
     >
+      {unanswered && !failure && (
+        <Banner tone="warning" title="Payout not confirmed" message={UNANSWERED} />
+      )}
       {failure ? (
         <Banner
           tone={unconfirmed ? 'warning' : 'danger'}

@@ -1,11 +1,14 @@
-import type { Payout } from '@pannier/domain';
+import { type Payout, SECOND_MS } from '@pannier/domain';
 import { useEffect, useRef } from 'react';
 
 import { useToast } from '@/src/components/ui';
 import { useServices } from '@/src/providers/ServicesProvider';
-import { type Failure, toFailure, useConnection } from '@/src/store';
-import { type PayoutAttempt, useRequestPayoutMutation } from '@/src/store/api/moneyApi';
+import { type Failure, toFailure, useConnection, useKept, useServerClock } from '@/src/store';
+import { keptPayoutKey, useRequestPayoutMutation } from '@/src/store/api/moneyApi';
 import { isRefusal } from '@/src/store/failure';
+
+/** How far the phone's idea of the server's clock can be out. */
+const CLOCK_DOUBT_MS = 10 * SECOND_MS;
 
 interface PayoutRequest {
   /** Resolves to whether the server took it. */
@@ -14,6 +17,8 @@ interface PayoutRequest {
   failure: Failure | undefined;
   /** The amount of a request that got no answer, and so may or may not have been taken. */
   unconfirmed: number | undefined;
+  /** Such a request still stands, even if it was made before a restart or a sign-out. */
+  unanswered: boolean;
 }
 
 /** A rider who has stopped `watching` hears the outcome as a toast, and not through `onRequested`. */
@@ -21,41 +26,38 @@ export function usePayoutRequest(
   watching: boolean,
   onRequested: (payout: Payout) => void,
 ): PayoutRequest {
-  const { newId, haptics } = useServices();
+  const { haptics } = useServices();
   const { reachable } = useConnection();
   const toast = useToast();
   const [request, { isLoading, error, originalArgs, reset }] = useRequestPayoutMutation();
   const failure = error && toFailure(error);
-  // Held until the server answers, so that a retry is the same payout.
-  const unanswered = useRef<PayoutAttempt>(undefined);
+  const [key] = useKept(keptPayoutKey);
+  const now = useServerClock();
   // The second half of a double tap can come before the button has turned busy.
   const underWay = useRef(false);
   const watched = useRef(watching);
 
   useEffect(() => {
     watched.current = watching;
-    // Once the list can show what became of a failed request, the next one is a new payout.
-    if (error && !watching && reachable) {
-      unanswered.current = undefined;
-      reset();
-    }
+    if (error && !watching && reachable) reset();
   }, [error, watching, reachable, reset]);
 
   async function send(amount: number): Promise<boolean> {
     if (underWay.current) return false;
     underWay.current = true;
-    unanswered.current = unanswered.current ?? { amount, idempotencyKey: newId() };
-    const outcome = await request(unanswered.current);
+    const askedAtMs = now();
+    const outcome = await request(amount);
     underWay.current = false;
 
     if (outcome.data) {
-      unanswered.current = undefined;
+      const isEarlier = key && Date.parse(outcome.data.requestedAt) < askedAtMs - CLOCK_DOUBT_MS;
+      if (isEarlier)
+        toast('Your earlier request had gone through. No second payout was made.', 'info');
+      else if (!watched.current) toast('Your payout is on its way.', 'success');
       if (watched.current) onRequested(outcome.data);
-      else toast('Your payout is on its way.', 'success');
       return true;
     }
     const cause = toFailure(outcome.error);
-    if (isRefusal(cause)) unanswered.current = undefined;
     haptics.play('error');
     if (!watched.current) {
       toast(isRefusal(cause) ? cause.message : 'Your payout was not confirmed.', 'error');
@@ -63,6 +65,6 @@ export function usePayoutRequest(
     return false;
   }
 
-  const unconfirmed = failure && !isRefusal(failure) ? originalArgs?.amount : undefined;
-  return { send, sending: isLoading, failure, unconfirmed };
+  const unconfirmed = failure && !isRefusal(failure) ? originalArgs : undefined;
+  return { send, sending: isLoading, failure, unconfirmed, unanswered: Boolean(key) && !isLoading };
 }

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Dialog, Row } from '@/src/components/ui';
 import { useFailureToast } from '@/src/hooks/useFailureToast';
-import { signOut, useAction, useActiveOrders, useWaitingCount } from '@/src/store';
+import { signOut, useAction, useActiveOrders, useUnsentCount } from '@/src/store';
 
 function whatSigningOutMeans(unsent: number, active: number): string {
   if (unsent > 0) {
@@ -19,7 +19,7 @@ export function SignOutRow(): ReactElement {
   const [asking, setAsking] = useState(false);
   const leave = useAction(signOut);
   const showFailure = useFailureToast();
-  const unsent = useWaitingCount();
+  const unsent = useUnsentCount();
   const active = useActiveOrders().length;
   const midWork = unsent + active > 0;
   return (

@@ -7,18 +7,41 @@ import {
   type Payout,
   payoutSchema,
 } from '@pannier/domain';
+import * as z from 'zod';
 
-import { ignoreFailure } from '../failure';
+import { failure, ignoreFailure, isRefusal, toFailure } from '../failure';
 import { defineKept } from '../kept';
-import { api } from './api';
+import type { AppThunk } from '../store';
+import { api, thunkQuery } from './api';
+import { callServer } from './transport';
 
 export const keptEarnings = defineKept('earnings', earningsSchema);
 export const keptHistory = defineKept('history', historySchema);
 
-export interface PayoutAttempt {
-  amount: number;
-  /** The same for every try of one payout, so that a lost reply cannot pay twice. */
-  idempotencyKey: string;
+/**
+ * The Idempotency-Key of a payout that the server has not answered. Every request carries it until
+ * one is answered, so a rider who was told nothing cannot be paid out twice.
+ */
+export const keptPayoutKey = defineKept('payoutKey', z.string(), { unsent: true });
+
+function payOutOnce(amount: number): AppThunk<Promise<Payout>> {
+  return async (dispatch, getState, { services }) => {
+    const unanswered = keptPayoutKey.select(getState());
+    const idempotencyKey = unanswered ?? services.newId();
+    if (!unanswered && !(await dispatch(keptPayoutKey.save(idempotencyKey)))) {
+      await dispatch(keptPayoutKey.forget());
+      throw failure('not_saved');
+    }
+    try {
+      const request = { url: '/payouts', body: { amount }, idempotencyKey, reply: payoutSchema };
+      const payout = await dispatch(callServer({ ...request, method: 'POST' }));
+      void dispatch(keptPayoutKey.forget());
+      return payout;
+    } catch (error) {
+      if (isRefusal(toFailure(error))) void dispatch(keptPayoutKey.forget());
+      throw error;
+    }
+  };
 }
 
 const infiniteQueryOptions = {
@@ -50,17 +73,11 @@ const moneyApi = api.injectEndpoints({
       query: (id) => ({ url: `/payouts/${id}`, reply: payoutSchema }),
       providesTags: ['earnings'],
     }),
-    requestPayout: build.mutation<Payout, PayoutAttempt>({
-      query: ({ amount, idempotencyKey }) => ({
-        url: '/payouts',
-        method: 'POST',
-        body: { amount },
-        idempotencyKey,
-        reply: payoutSchema,
-      }),
+    requestPayout: build.mutation<Payout, number>({
+      queryFn: thunkQuery(payOutOnce),
       invalidatesTags: ['earnings'],
       // The reply is the first thing that the progress sheet shows.
-      async onQueryStarted(_attempt, { dispatch, queryFulfilled }): Promise<void> {
+      async onQueryStarted(_amount, { dispatch, queryFulfilled }): Promise<void> {
         const value = (await queryFulfilled.catch(ignoreFailure))?.data;
         if (!value) return;
         dispatch(

@@ -8,10 +8,9 @@ import {
 } from '@pannier/domain';
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import { type Failure, toFailure } from '../failure';
 import { ordersListed, ordersReceived } from '../slices/ordersSlice';
-import type { AppDispatch, AppThunk } from '../store';
-import { api } from './api';
+import type { AppThunk } from '../store';
+import { api, thunkQuery } from './api';
 import { type ApiRequest, callServer } from './transport';
 
 /**
@@ -21,36 +20,30 @@ import { type ApiRequest, callServer } from './transport';
 function fetchNews<Reply>(
   request: ApiRequest<Reply>,
   toNews: (reply: Reply, askedAtCount: number) => UnknownAction,
-): AppThunk<Promise<{ data: null } | { error: Failure }>> {
+): AppThunk<Promise<null>> {
   return async (dispatch, getState) => {
     const askedAtCount = getState().orders.newsCount;
-    try {
-      dispatch(toNews(await dispatch(callServer(request)), askedAtCount));
-      return { data: null };
-    } catch (error) {
-      return { error: toFailure(error) };
-    }
+    dispatch(toNews(await dispatch(callServer(request)), askedAtCount));
+    return null;
   };
 }
 
 export const ordersApi = api.injectEndpoints({
   endpoints: (build) => ({
     getOrders: build.query<null, void>({
-      queryFn: (_arg, { dispatch }) =>
-        (dispatch as AppDispatch)(
-          fetchNews({ url: '/orders', reply: orderListSchema }, ({ orders }, askedAtCount) =>
-            ordersListed({ orders, askedAtCount }),
-          ),
+      queryFn: thunkQuery(() =>
+        fetchNews({ url: '/orders', reply: orderListSchema }, ({ orders }, askedAtCount) =>
+          ordersListed({ orders, askedAtCount }),
         ),
+      ),
     }),
     getOrder: build.query<null, string>({
-      queryFn: (id, { dispatch }) =>
-        (dispatch as AppDispatch)(
-          fetchNews(
-            { url: `/orders/${encodeURIComponent(id)}`, reply: orderSchema },
-            (order, askedAtCount) => ordersReceived({ orders: [order], askedAtCount }),
-          ),
+      queryFn: thunkQuery((id) =>
+        fetchNews(
+          { url: `/orders/${encodeURIComponent(id)}`, reply: orderSchema },
+          (order, askedAtCount) => ordersReceived({ orders: [order], askedAtCount }),
         ),
+      ),
       keepUnusedDataFor: 0,
     }),
     accept: build.mutation<Order, string>({

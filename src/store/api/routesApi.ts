@@ -1,20 +1,18 @@
 import { formatPoint, type StopPlan, stopPlanSchema } from '@pannier/domain';
 
-import type { Failure } from '../failure';
 import { selectLatestFix } from '../slices/phoneSlice';
-import type { RootState } from '../store';
-import { api } from './api';
+import { api, thunkQuery } from './api';
+import { callServer } from './transport';
 
 export const { useGetStopPlanQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     /** The argument stands for the rider's orders, so that a change to them asks again. */
     getStopPlan: build.query<StopPlan, string>({
-      async queryFn(_orders, { getState }, _options, send) {
-        const fix = selectLatestFix(getState() as RootState);
+      queryFn: thunkQuery(() => (dispatch, getState) => {
+        const fix = selectLatestFix(getState());
         const params = fix ? { from: formatPoint(fix) } : {};
-        return (await send({ url: '/plan', params, reply: stopPlanSchema })) as
-          { data: StopPlan } | { error: Failure };
-      },
+        return dispatch(callServer({ url: '/plan', params, reply: stopPlanSchema }));
+      }),
       providesTags: ['route'],
     }),
   }),

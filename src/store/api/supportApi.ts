@@ -12,18 +12,18 @@ import {
 } from '@pannier/domain';
 
 import { ignoreFailure, isRefusal, toFailure } from '../failure';
-import type { AppDispatch, AppThunk, RootState } from '../store';
+import type { AppThunk, RootState } from '../store';
 import { keptThread, messagesReceived, selectTickets, ticketsReceived } from '../support';
-import { api } from './api';
+import { api, thunkQuery } from './api';
 import { callServer } from './transport';
 
-function fetchMissedMessages(ticketId: string): AppThunk<Promise<void>> {
+function fetchMissedMessages(ticketId: string): AppThunk<Promise<null>> {
   return async (dispatch, getState) => {
     const after = lastUnbrokenId(keptThread.select(getState(), ticketId) ?? []);
     const url = `/tickets/${encodeURIComponent(ticketId)}/messages`;
     const page = await dispatch(callServer({ url, params: { after }, reply: messagePageSchema }));
     dispatch(messagesReceived(ticketId, page.messages));
-    if (page.more) await dispatch(fetchMissedMessages(ticketId));
+    return page.more ? dispatch(fetchMissedMessages(ticketId)) : null;
   };
 }
 
@@ -40,11 +40,7 @@ const supportApi = api.injectEndpoints({
       },
     }),
     syncThread: build.query<null, string>({
-      queryFn: (ticketId, { dispatch }) =>
-        (dispatch as AppDispatch)(fetchMissedMessages(ticketId)).then(
-          () => ({ data: null }),
-          (error) => ({ error: toFailure(error) }),
-        ),
+      queryFn: thunkQuery(fetchMissedMessages),
       providesTags: ['tickets'],
     }),
     getLinkableOrders: build.query<LinkableOrders, void>({

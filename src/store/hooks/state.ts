@@ -9,6 +9,7 @@ import { selectWaitingCount } from '../queue';
 import type { Permissions } from '../slices/phoneSlice';
 import type { SessionState } from '../slices/sessionSlice';
 import type { Settings } from '../slices/settingsSlice';
+import { keptOutbox } from '../support';
 import { useAppDispatch, useAppSelector } from './store';
 
 export function useSession(): SessionState {
@@ -41,6 +42,11 @@ export function useConnection(): { reachable: boolean; live: boolean } {
 
 export function useWaitingCount(): number {
   return useAppSelector(selectWaitingCount);
+}
+
+/** All that leaving would leave unsent: queued work, and messages to support. */
+export function useUnsentCount(): number {
+  return useWaitingCount() + useAppSelector((state) => keptOutbox.select(state)?.length ?? 0);
 }
 
 /** A stable function that reads the server's clock, in epoch milliseconds. */

@@ -12,7 +12,7 @@ import { ordersReceived } from '../slices/ordersSlice';
 import { screenRequested } from '../slices/phoneSlice';
 import type { AppThunk } from '../store';
 import { type QueuedStep, queuedSteps } from './queuedSteps';
-import { selectOrder } from './selectors';
+import { selectActiveOrders, selectOrder } from './selectors';
 import { queueStep } from './steps';
 
 const PIN_NEEDS_CONNECTION = 'Checking the PIN needs a connection. Take a photo instead.';
@@ -54,9 +54,8 @@ export function deliverWithPhoto(orderId: string, note?: string): AppThunk<Promi
 }
 
 /** Removes the file of a photo that was never confirmed. */
-export function discardProofPhoto(orderId: string): AppThunk {
+export function discardProofPhoto(name: string | undefined): AppThunk {
   return (_dispatch, getState, { services }) => {
-    const name = keptProofPhoto.select(getState(), orderId);
     const isQueued = getState().queue.entries.some(
       ({ payload }) => (payload as Partial<QueuedStep> | undefined)?.photo === name,
     );
@@ -65,13 +64,14 @@ export function discardProofPhoto(orderId: string): AppThunk {
 }
 
 export function takeProofPhoto(orderId: string): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     await dispatch(keptCameraOrderId.save(orderId));
     try {
       const photo = await dispatch(capturePhoto());
       if (!photo) return;
-      dispatch(discardProofPhoto(orderId));
-      await dispatch(keptProofPhoto.save(photo, orderId));
+      const earlier = keptProofPhoto.select(getState(), orderId);
+      // Until the new name is on disk, a restart still needs the earlier file.
+      if (await dispatch(keptProofPhoto.save(photo, orderId))) dispatch(discardProofPhoto(earlier));
     } finally {
       await dispatch(keptCameraOrderId.forget());
     }
@@ -85,11 +85,12 @@ export function resumeProof(): AppThunk<Promise<void>> {
     if (!orderId) {
       const last = queuedSteps.selectWaiting(getState()).at(-1);
       const wasUploading = last?.photo && getState().orders.known[last.orderId];
-      const pushWasTapped = getState().phone.screenRequest !== null;
-      if (wasUploading && !pushWasTapped) dispatch(screenRequested(`/orders/${last.orderId}`));
+      const hasOtherWork = getState().phone.screenRequest ?? selectActiveOrders(getState())[0];
+      if (wasUploading && !hasOtherWork) dispatch(screenRequested(`/orders/${last.orderId}`));
       return;
     }
     void dispatch(keptCameraOrderId.forget());
+    if (selectOrder(getState(), orderId)?.state !== 'near_customer') return;
     dispatch(screenRequested(`/orders/${orderId}/proof`));
     const shot = await services.camera.recoverPhoto();
     if (shot) await dispatch(keptProofPhoto.save(await dispatch(keepShot(shot)), orderId));

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import type { Stop } from '@/src/services';
 
 import { ordersApi } from '../api/ordersApi';
-import { refresh } from '../api/refresh';
+import { refresh, refreshOrders } from '../api/refresh';
 import { serverNowMs } from '../clock';
 import { toFailure } from '../failure';
 import { defineKept, forgetEndedOrders } from '../kept';
@@ -13,8 +13,10 @@ import { noticeRaised } from '../slices/noticesSlice';
 import { offerGone, ordersListed, ordersRanked } from '../slices/ordersSlice';
 import type { AppStore, AppThunk } from '../store';
 import { every, runWhile, stopAll, watch } from '../watch';
-import { discardProofPhoto } from './proof';
+import { discardProofPhoto, keptProofPhoto } from './proof';
 import { selectHeldOrders, selectOffers } from './selectors';
+
+const LONG_EXPIRED_MS = 5 * SECOND_MS;
 
 const keptOrders = defineKept('orders', z.array(orderSchema));
 
@@ -32,8 +34,11 @@ function dropExpiredOffers(): AppThunk {
     const nowMs = dispatch(serverNowMs());
     const { acceptingIds } = getState().orders;
     for (const { id, offerExpiresAt } of selectOffers(getState())) {
-      const expired = Date.parse(offerExpiresAt) <= nowMs && !acceptingIds.includes(id);
-      if (expired) dispatch(offerGone({ orderId: id, expired }));
+      const overdueMs = nowMs - Date.parse(offerExpiresAt);
+      if (overdueMs < 0 || acceptingIds.includes(id)) continue;
+      dispatch(offerGone({ orderId: id, expired: true }));
+      // The phone's clock may have jumped. A reply corrects for that, and brings the offer back.
+      if (overdueMs > LONG_EXPIRED_MS) void dispatch(refreshOrders());
     }
   };
 }
@@ -73,7 +78,9 @@ export function keepOrders(store: AppStore): Stop {
         void dispatch(keptOrders.save(held));
         const lost = (before || []).filter(({ id }) => !held.some((order) => order.id === id));
         if (lost.length === 0) return;
-        for (const { id } of lost) dispatch(discardProofPhoto(id));
+        for (const { id } of lost) {
+          dispatch(discardProofPhoto(keptProofPhoto.select(store.getState(), id)));
+        }
         dispatch(forgetEndedOrders());
         for (const order of lost) void dispatch(explainLoss(order));
         if (!store.getState().connection.live) dispatch(refresh(['rider', 'earnings', 'history']));

@@ -6,6 +6,7 @@ import { callServer } from '../api/transport';
 import type { Session } from '../context';
 import { diskKeys } from '../disk';
 import { failure, ignoreFailure } from '../failure';
+import { UNSENT_FOLDER } from '../kept';
 import { restoreOrders } from '../orders/upkeep';
 import { sweepPhotos } from '../photos';
 import { keptLoaded } from '../slices/keptSlice';
@@ -14,7 +15,7 @@ import { entrySchema, queueLoaded } from '../slices/queueSlice';
 import { type SessionEnd, sessionEnded, sessionOpened } from '../slices/sessionSlice';
 import type { AppThunk } from '../store';
 
-/** Forgets the rider on this phone, all but the queue and notices that they may come back to. */
+/** Forgets the rider on this phone, all but the unsent work and notices that they may come back to. */
 export function endSession(reason: SessionEnd | null): AppThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {
     const { session, disk, services } = context;
@@ -22,12 +23,14 @@ export function endSession(reason: SessionEnd | null): AppThunk<Promise<void>> {
     context.session = undefined;
     dispatch(sessionEnded(reason));
     dispatch(api.util.resetApiState());
+    const forGood = reason === 'deleted';
     await Promise.allSettled([
       disk.remove(diskKeys.session),
-      disk.removeFolder(diskKeys.kept(session.riderId)),
+      disk.removeFolder(diskKeys.kept(session.riderId), forGood ? undefined : UNSENT_FOLDER),
       services.keychain.clear(),
-      reason === 'deleted' && disk.removeFolder(diskKeys.queue(session.riderId)),
-      reason === 'deleted' && disk.remove(diskKeys.notices(session.riderId)),
+      services.notifications.dismissAll(),
+      forGood && disk.removeFolder(diskKeys.queue(session.riderId)),
+      forGood && disk.remove(diskKeys.notices(session.riderId)),
     ]);
     await dispatch(sweepPhotos()).catch(ignoreFailure);
   };

@@ -20,6 +20,7 @@ import type { AppStore } from '../store';
 import { every, stopAll, watch } from '../watch';
 import { onSocketEvent, tellListeners } from './events';
 
+const HEARTBEAT_MS = HEARTBEAT_INTERVAL_S * SECOND_MS;
 const SILENCE_LIMIT_MS = HEARTBEAT_SILENCE_LIMIT_S * SECOND_MS;
 
 onSocketEvent('ready', () => connectionChanged({ live: true, reachable: true }));
@@ -57,37 +58,39 @@ function connect({ dispatch }: AppStore, services: PhoneServices, session: Sessi
   const socket = openSocket(services);
   const send = (event: ClientEvent): boolean =>
     socket.readyState === socket.OPEN && socket.send(JSON.stringify(event));
-  let silence: ReturnType<typeof setTimeout> | undefined;
+  let unanswered: ReturnType<typeof setTimeout> | undefined;
   let heardAtMs = 0;
 
-  function heard(): void {
-    heardAtMs = services.clock.nowMs();
-    clearTimeout(silence);
-    silence = setTimeout(() => socket.reconnect(), SILENCE_LIMIT_MS);
+  // Only a ping that was really sent can go unanswered. In the background Android runs overdue
+  // timers together, and a limit on silence alone would end a healthy socket each time.
+  function beat(): void {
+    if (!send({ type: 'ping' })) return;
+    unanswered ??= setTimeout(() => socket.reconnect(), SILENCE_LIMIT_MS - HEARTBEAT_MS);
+  }
+  function stopWaiting(): void {
+    clearTimeout(unanswered);
+    unanswered = undefined;
   }
 
   session.sendOnSocket = send;
   socket.onopen = () => {
-    heard();
     session.token().then((token) => send({ type: 'hello', token }), ignoreFailure);
   };
   socket.onmessage = ({ data }) => {
-    heard();
+    heardAtMs = services.clock.nowMs();
+    stopWaiting();
     const event = readEvent(data);
     if (event) dispatch(tellListeners(event));
   };
   socket.onclose = ({ code }) => {
-    clearTimeout(silence);
+    stopWaiting();
     dispatch(connectionChanged({ live: false }));
     if (code === CLOSE_NOT_ALLOWED) void session.expire();
   };
 
   return {
     isSilent: () => services.clock.nowMs() - heardAtMs > SILENCE_LIMIT_MS,
-    close: stopAll(
-      every(HEARTBEAT_INTERVAL_S * SECOND_MS, () => send({ type: 'ping' })),
-      () => socket.close(),
-    ),
+    close: stopAll(every(HEARTBEAT_MS, beat), stopWaiting, () => socket.close()),
   };
 }
 

@@ -14,10 +14,10 @@ export type UnsentMessage = z.infer<typeof unsentSchema>;
 
 /** These two are kept under their ticket's id. */
 export const keptThread = defineKept('thread', z.array(messageSchema));
-export const keptDraft = defineKept('draft', z.string());
+export const keptDraft = defineKept('draft', z.string(), { unsent: true });
 
 /** What the rider has written and the server does not have yet, oldest first. */
-export const keptOutbox = defineKept('outbox', z.array(unsentSchema));
+export const keptOutbox = defineKept('outbox', z.array(unsentSchema), { unsent: true });
 
 export function changeOutbox(change: (outbox: UnsentMessage[]) => UnsentMessage[]): AppThunk {
   return (dispatch, getState) =>

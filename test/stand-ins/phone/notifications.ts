@@ -34,6 +34,7 @@ export function createNotifications() {
       return taps.add(listener);
     },
     ring: async (offer) => void notifications.rung.push(offer),
+    dismissAll: async () => void notifications.dismissedIds.push('all'),
     dismiss: async (id) => void notifications.dismissedIds.push(id),
   };
   return Object.assign(notifications, { service });
