@@ -7,13 +7,11 @@ import { Button, FieldError, IconButton, Sheet, useToast } from '@/src/component
 import { describeError, useAppDispatch } from '@/src/store';
 import { reportIssue } from '@/src/store/api/supportApi';
 
-import { CustomerWait } from './CustomerWait';
 import { FailDialog } from './FailDialog';
 import { ReasonFields } from './ReasonFields';
 import { TopicList } from './TopicList';
 import { type Topic, TOPICS } from './topics';
 import { noteOf, useIssueForm } from './useIssueForm';
-import { useWaitEndsAt } from './useWaitEndsAt';
 
 interface IssueSheetProps {
   order: Order;
@@ -28,25 +26,15 @@ export function IssueSheet({ order, visible, onClose }: IssueSheetProps): ReactE
   const { control, formState, handleSubmit, getValues, reset, setError } = useIssueForm();
   const topic = useWatch({ control, name: 'topic' });
   const [reasonToConfirm, setReasonToConfirm] = useState<string>();
-  const isWaiting = useWaitEndsAt(order) !== undefined;
-  const showsWait = isWaiting && topic === 'customer_unreachable';
-  const formTopic = showsWait ? null : topic;
 
   const choose = (next: Topic | null, details = getValues('details')): void =>
     reset({ topic: next, reason: '', details });
-
-  const close = (): void => {
-    if (showsWait) choose(null);
-    onClose();
-  };
 
   const submit = handleSubmit(async (fields) => {
     if (!topic) return;
     if (topic === 'cannot_continue') return setReasonToConfirm(noteOf(fields));
     try {
       await dispatch(reportIssue(order.id, { kind: topic, note: noteOf(fields) }));
-      // The sheet stays open on a wait, to show its countdown.
-      if (topic === 'customer_unreachable') return choose(topic, '');
       onClose();
       choose(null, '');
       toast('Support has your report.');
@@ -55,7 +43,7 @@ export function IssueSheet({ order, visible, onClose }: IssueSheetProps): ReactE
     }
   });
 
-  const footer = formTopic && (
+  const footer = topic && (
     <>
       <FieldError message={formState.errors.root?.message} />
       <View className="flex-row items-center gap-3">
@@ -67,8 +55,8 @@ export function IssueSheet({ order, visible, onClose }: IssueSheetProps): ReactE
           onPress={() => choose(null)}
         />
         <Button
-          label={TOPICS[formTopic].action}
-          variant={formTopic === 'cannot_continue' ? 'danger' : 'primary'}
+          label={TOPICS[topic].action}
+          variant={topic === 'cannot_continue' ? 'danger' : 'primary'}
           busy={formState.isSubmitting}
           onPress={submit}
           className="flex-1"
@@ -81,18 +69,11 @@ export function IssueSheet({ order, visible, onClose }: IssueSheetProps): ReactE
     <Sheet
       visible={visible}
       title={topic ? TOPICS[topic].title : 'Report issue'}
-      onClose={close}
-      footer={
-        showsWait ? (
-          <Button label="Back to the order" variant="secondary" onPress={close} />
-        ) : (
-          footer
-        )
-      }
+      onClose={onClose}
+      footer={footer}
     >
       {!topic && <TopicList order={order} onChoose={choose} />}
-      {formTopic && <ReasonFields topic={formTopic} control={control} />}
-      {showsWait && <CustomerWait order={order} />}
+      {topic && <ReasonFields topic={topic} control={control} />}
       {reasonToConfirm !== undefined && (
         <FailDialog
           orderId={order.id}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Row, RowGroup } from '@/src/components/ui';
 
 import { type Topic, TOPICS } from './topics';
+import { useWaitEndsAt } from './useWaitEndsAt';
 
 interface TopicListProps {
   order: Order;
@@ -11,18 +12,20 @@ interface TopicListProps {
 }
 
 export function TopicList({ order, onChoose }: TopicListProps): ReactElement {
+  const waitStarted = useWaitEndsAt(order) && 'Your wait has started';
+  const whyNoWait = order.state === 'near_customer' ? waitStarted : 'Once you are at the door';
   return (
     <RowGroup>
       {(Object.keys(TOPICS) as Topic[]).map((topic) => {
-        const tooEarly = topic === 'customer_unreachable' && order.state !== 'near_customer';
+        const whyNot = topic === 'customer_unreachable' ? whyNoWait : undefined;
         return (
           <Row
             key={topic}
             title={TOPICS[topic].title}
             icon={TOPICS[topic].icon}
             danger={topic === 'cannot_continue'}
-            disabled={tooEarly}
-            detail={tooEarly ? 'Once you are at the door' : undefined}
+            disabled={whyNot !== undefined}
+            detail={whyNot}
             onPress={() => onChoose(topic)}
           />
         );

@@ -20,22 +20,25 @@ export function WaitCountdown({ orderId, endsAt }: WaitCountdownProps): ReactEle
   const [confirming, setConfirming] = useState(false);
   const isOver = leftS === 0;
   return (
-    <View className="gap-2 rounded-card bg-warning-soft p-4">
+    <View className="gap-1 rounded-card bg-warning-soft p-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text role="heading" variant="strong">
+        <Text role="heading" variant="strong" maxFontSizeMultiplier={1.3}>
           {isOver ? 'The wait is over' : 'Waiting at the door'}
         </Text>
         {!isOver && (
-          <Text role="timer" variant="title" color="warning" tabular>
+          <Text role="timer" variant="title" color="warning" tabular maxFontSizeMultiplier={1.3}>
             {formatCountdown(leftS)}
           </Text>
         )}
       </View>
-      <Text variant="detail">If the customer comes, deliver as usual.</Text>
+      <Text variant="detail" maxFontSizeMultiplier={1.3}>
+        If the customer comes, deliver as usual.
+      </Text>
       {isOver && (
         <Button
           label="Mark as not delivered"
           variant="outline"
+          className="mt-1"
           onPress={() => setConfirming(true)}
         />
       )}

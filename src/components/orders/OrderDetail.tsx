@@ -37,12 +37,12 @@ export function OrderDetail({ order }: OrderDetailProps): ReactElement {
         <>
           {!offered && <OfferBar />}
           <SyncLine />
+          <CustomerWait order={order} />
           <OrderActions order={order} />
         </>
       }
     >
       <SyncNotices />
-      <CustomerWait order={order} />
       {atStore && order.pickupCode ? (
         <BagLabel code={order.pickupCode} customerFirstName={order.customerFirstName} />
       ) : null}

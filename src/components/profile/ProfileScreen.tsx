@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 
 import { Screen } from '@/src/components/layout';
 import { PermissionCheck } from '@/src/components/permissions';
-import { Bones, Row, RowGroup } from '@/src/components/ui';
-import { useRider } from '@/src/store';
+import { Banner, Bones, Row, RowGroup } from '@/src/components/ui';
+import { useConnection, useRider } from '@/src/store';
 
 import { About } from './About';
 import { AppearanceChoice } from './AppearanceChoice';
@@ -16,6 +16,7 @@ import { VehicleChoice } from './VehicleChoice';
 
 export function ProfileScreen(): ReactElement {
   const rider = useRider();
+  const { reachable } = useConnection();
   const [deleting, setDeleting] = useState(false);
   return (
     <Screen title="Profile">
@@ -26,8 +27,14 @@ export function ProfileScreen(): ReactElement {
           <EmergencySettings rider={rider} />
           <NotificationOptions rider={rider} />
         </>
-      ) : (
+      ) : reachable ? (
         <Bones />
+      ) : (
+        <Banner
+          tone="warning"
+          icon="cloud-offline-outline"
+          message="Your details will show once there is a connection."
+        />
       )}
       <AppearanceChoice />
       <PermissionCheck />

@@ -57,7 +57,6 @@ export function ProofScreen({ order }: ProofScreenProps): ReactElement {
 
   return (
     <Screen title="Proof of delivery" footer={footer}>
-      <CustomerWait order={order} />
       <StopCard
         icon="home"
         caption={order.pickupCode ? `Give bag ${order.pickupCode} to` : 'Give the order to'}
@@ -111,6 +110,7 @@ export function ProofScreen({ order }: ProofScreenProps): ReactElement {
         onChangeText={proof.typeNote}
       />
       <View className="gap-2">
+        <CustomerWait order={order} />
         <CallCustomerButton order={order} />
         <ReportIssueButton order={order} />
       </View>

@@ -18,7 +18,8 @@
 
 .bar {
   display: flex;
-  gap: 12px;
+  flex-wrap: wrap;
+  gap: 0 10px;
   align-items: center;
   min-height: var(--size-header);
   border-bottom: 1px solid var(--color-line);
@@ -47,6 +48,7 @@
 
 .strip {
   display: flex;
+  flex-wrap: wrap;
   gap: 12px;
   align-items: center;
   border-bottom: 1px solid var(--color-line);
@@ -55,7 +57,7 @@
 }
 
 .strip p {
-  flex: 1;
+  flex: 1 6rem;
 }
 
 .alarm {

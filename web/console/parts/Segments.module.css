@@ -1,5 +1,6 @@
 .segments {
   display: flex;
+  flex-wrap: wrap;
   min-height: var(--size-target);
   border-radius: var(--radius-card);
   padding: 3px;
