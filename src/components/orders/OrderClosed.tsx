@@ -46,7 +46,8 @@ export function OrderClosed({ children }: PropsWithChildren): ReactElement {
                   variant="secondary"
                   icon="home-outline"
                   label="Back to orders"
-                  onPress={() => settled && leave()}
+                  held={!settled}
+                  onPress={leave}
                 />
                 <Button
                   className="flex-1"

@@ -21,6 +21,8 @@ export interface IconButtonProps extends Omit<PressableProps, 'children' | 'styl
   variant?: keyof typeof VARIANTS;
   /** As high as a main action, to stand beside one. */
   large?: boolean;
+  /** Takes no press but keeps its look, for a moment too short to show. */
+  held?: boolean;
 }
 
 export function IconButton({
@@ -28,6 +30,8 @@ export function IconButton({
   label,
   variant = 'plain',
   large,
+  held,
+  disabled,
   className,
   ...rest
 }: IconButtonProps): ReactElement {
@@ -36,11 +40,12 @@ export function IconButton({
     <Pressable
       role="button"
       aria-label={label}
+      disabled={disabled || held}
       className={classes(
         'items-center justify-center rounded-card active:opacity-60',
         large ? 'h-action w-action' : 'h-target w-target',
         ground,
-        rest.disabled && 'opacity-40',
+        disabled && 'opacity-40',
         className,
       )}
       {...rest}
