@@ -10,8 +10,6 @@ import { readSettings, readTransport } from './settings';
 
 // Longer than any gateway call, so that work under way can finish.
 const SHUTDOWN_LIMIT_MS = 20_000;
-// After a restart a whole fleet connects at once. Beyond this the system makes them try again.
-const WAITING_CONNECTIONS = 4096;
 
 async function serve(): Promise<void> {
   const settings = readSettings(process.env);
@@ -30,7 +28,7 @@ async function serve(): Promise<void> {
     else log.info({ signal }, 'shutting down');
     await app.close();
   });
-  await app.listen({ host: settings.HOST, port: settings.PORT, backlog: WAITING_CONNECTIONS });
+  await app.listen({ host: settings.HOST, port: settings.PORT });
 }
 
 await serve().catch(exitWithCause);

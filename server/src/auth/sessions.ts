@@ -32,7 +32,7 @@ export async function startSession(tx: Sql, accountId: string): Promise<string> 
 export function createSessionFinder(sql: Sql): SessionFinder {
   const lookUp = batched(async (tokenHashes: string[]) => {
     const rows = await sql.rows<Session & { tokenHash: string; stale: boolean }>(
-      `SELECT token_hash, account_id, role, last_used_at < now() - interval '10 minutes' AS stale
+      `SELECT token_hash, account_id, role, last_used_at < now() - interval '1 hour' AS stale
          FROM sessions JOIN accounts ON accounts.id = account_id
         WHERE token_hash = ANY ($1) AND disabled_at IS NULL
           AND last_used_at > now() - interval '30 days'`,

@@ -36,8 +36,10 @@ types.setTypeParser(NUMERIC, Number);
 types.setTypeParser(DATE, String);
 types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 
+const camelCased: Record<string, string> = Object.create(null);
+
 function camelCase(column: string): string {
-  return column.replace(/_(\w)/g, (_match, letter: string) => letter.toUpperCase());
+  return (camelCased[column] ??= column.replace(/_(\w)/g, (_, next: string) => next.toUpperCase()));
 }
 
 function sqlOver(client: pg.Pool | pg.PoolClient): Sql {

@@ -1,12 +1,22 @@
 import { SECOND_MS } from '@pannier/domain';
 
+import type { Database } from '../database';
 import { serverBusy } from './errors';
 import type { App } from './server';
 
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** The handler shares one statement with many others, so it waits behind no costlier request. */
+    batched?: boolean;
+  }
+}
+
 // Node takes one new connection, and one step of a transaction, in each turn of its event loop.
 // Short turns are therefore what lets an emergency through a crowd.
-const STARTS_PER_TURN = 16;
-const DATABASE_BACKLOG_TO_PAUSE_AT = 20;
+const STARTS_PER_TURN = 4;
+const BATCHED_STARTS_PER_TURN = 128;
+/** A line pauses while the database is this many of its turns behind. */
+const BACKLOG_IN_TURNS = 3;
 const PAUSE_MS = 2;
 
 const LONGEST_WAIT_MS = 5 * SECOND_MS;
@@ -19,28 +29,39 @@ interface Waiting {
   start: (refusal?: Error) => void;
 }
 
-/**
- * Starts handlers no faster than the process and the database can take them, and answers 503 to a
- * request that has waited too long. A route with `rateLimit: false` never waits.
- */
-export function registerAdmission(app: App): void {
+/** A queue that starts at most `perTurn` requests in each turn, and refuses those that waited too long. */
+function openLine(db: Database, perTurn: number): (start: Waiting['start']) => void {
   const line: Waiting[] = [];
 
   function admitSome(): void {
-    for (let room = STARTS_PER_TURN; line[0]; room -= 1) {
+    for (let room = perTurn; line[0]; room -= 1) {
       if (room === 0) return void setImmediate(admitSome);
       const limitMs = line.length > CROWD ? LONGEST_WAIT_IN_A_CROWD_MS : LONGEST_WAIT_MS;
       const isLate = performance.now() - line[0].since > limitMs;
-      if (!isLate && app.db.backlog() >= DATABASE_BACKLOG_TO_PAUSE_AT) {
+      if (!isLate && db.backlog() >= perTurn * BACKLOG_IN_TURNS) {
         return void setTimeout(admitSome, PAUSE_MS);
       }
       line.shift()?.start(isLate ? serverBusy() : undefined);
     }
   }
 
-  app.addHook('preHandler', (request, _reply, start) => {
-    if (request.routeOptions.config.rateLimit === false) return start();
-    if (line.length + app.db.backlog() > MOST_WAITING) return start(serverBusy());
+  return (start) => {
+    if (line.length + db.backlog() > MOST_WAITING) return start(serverBusy());
     if (line.push({ since: performance.now(), start }) === 1) setImmediate(admitSome);
+  };
+}
+
+/**
+ * Starts handlers no faster than the process and the database can take them. A route with
+ * `rateLimit: false` never waits.
+ */
+export function registerAdmission(app: App): void {
+  const usualLine = openLine(app.db, STARTS_PER_TURN);
+  const quickLine = openLine(app.db, BATCHED_STARTS_PER_TURN);
+  app.addHook('preHandler', (request, _reply, start) => {
+    const { rateLimit, batched } = request.routeOptions.config;
+    // A client without its socket polls, so holding sockets back would only add to the load.
+    if (request.ws || rateLimit === false) return start();
+    (batched ? quickLine : usualLine)(start);
   });
 }

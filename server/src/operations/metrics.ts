@@ -4,6 +4,9 @@ import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { fingerprint } from '../hashing';
 import { type App, notFound } from '../http';
 
+/** With a city connected, these would stop the server for tens of milliseconds at each scrape. */
+const WALKS_EVERY_SOCKET = /^nodejs_active_|^process_open_fds$/;
+
 /** Read from the database at each scrape, so every server reports the same. */
 const FLEET_GAUGES = [
   {
@@ -46,6 +49,9 @@ export function registerMetrics(app: App): void {
 
   const registry = new Registry();
   collectDefaultMetrics({ register: registry });
+  for (const { name } of registry.getMetricsAsArray()) {
+    if (WALKS_EVERY_SOCKET.test(name)) registry.removeSingleMetric(name);
+  }
   const addGauge = (name: string, help: string, read: () => Promise<number> | number): Gauge =>
     new Gauge({
       name: `pannier_${name}`,

@@ -43,7 +43,9 @@ export function registerPings(app: App): void {
   app.post(
     '/pings',
     {
-      config: { access: 'rider' },
+      config: { access: 'rider', batched: true },
+      // A city sends 50 million a day. The metrics count them.
+      logLevel: 'warn',
       schema: {
         summary: "Report the rider's positions",
         body: pingBatchSchema,

@@ -27,8 +27,16 @@ export function refresh(resources: Resource[] = RESOURCES): AppThunk {
   };
 }
 
-function needsPolling({ phone, connection }: RootState): boolean {
-  return phone.onScreen && (!connection.live || phone.permissions.notifications !== 'granted');
+const LAST_FETCHES = [ordersApi.endpoints.getOrders.select(), riderApi.endpoints.getRider.select()];
+
+/** A socket tells only what is new, so it cannot make up for a fetch that a busy server refused. */
+function isInStep(state: RootState): boolean {
+  return state.connection.live && !LAST_FETCHES.some((select) => select(state).isError);
+}
+
+function needsPolling(state: RootState): boolean {
+  const { onScreen, permissions } = state.phone;
+  return onScreen && (!isInStep(state) || permissions.notifications !== 'granted');
 }
 
 /** Fetches the rider and their orders, whichever screen is open, and polls when nothing else tells. */
@@ -39,7 +47,7 @@ export function keepFresh(store: AppStore): Stop {
     dispatch(ordersApi.endpoints.getOrders.initiate()).unsubscribe,
     runWhile(store, needsPolling, () =>
       every(POLL_INTERVAL_MS, () =>
-        dispatch(refresh(store.getState().connection.live ? ['orders'] : ['orders', 'rider'])),
+        dispatch(refresh(isInStep(store.getState()) ? ['orders'] : ['orders', 'rider'])),
       ),
     ),
   );

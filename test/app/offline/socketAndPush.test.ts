@@ -2,6 +2,7 @@ import { appLink, MINUTE_MS } from '@pannier/domain';
 
 import { askPermission, selectOrder } from '@/src/store';
 
+import { Refusal } from '../../stand-ins/memoryServer/router';
 import { setUp, startHeadless } from '../harness/headless';
 import { pass } from './rider';
 
@@ -35,6 +36,18 @@ describe('the socket', () => {
     rig.phone.notifications.permission = 'blocked';
 
     expect(await listsFetchedIn((await startHeadless(rig)).server, MINUTE_MS)).toBe(4);
+  });
+
+  test('that is up while a busy server refuses the list is backed by polling until it comes', async () => {
+    const { server } = await startHeadless();
+    server.route('GET /orders', () => {
+      throw new Refusal(503, 'busy', 'The server is busy.');
+    });
+    server.socket.emit({ type: 'ready' });
+    await pass(5000);
+    server.route('GET /orders', () => ({ orders: [] }));
+
+    expect(await listsFetchedIn(server, MINUTE_MS)).toBe(1);
   });
 
   test('reconnects ever more slowly, each phone at its own pace', async () => {
