@@ -33,6 +33,7 @@ export class RouteLine {
   private readonly ruler: CheapRuler;
   private readonly segments: Segment[] = [];
   private readonly cells = new Map<number, Segment[]>();
+  private wasAsked = false;
 
   constructor(readonly points: Point[]) {
     const [first, ...rest] = points;
@@ -68,12 +69,22 @@ export class RouteLine {
 
   /** The nearest spot of each segment that passes within 60 m, and of some beyond that. */
   spotsNear({ lat, lng }: Point): Spot[] {
-    // Many lines are only measured, so the index waits until it is needed.
-    if (this.cells.size === 0) this.segments.forEach((segment) => this.file(segment));
-    return (this.cells.get(this.cellOf({ lat, lng })) ?? []).map((segment) => {
+    return this.segmentsNear({ lat, lng }).map((segment) => {
       const { t } = this.ruler.pointOnLine([segment.from, segment.to], [lng, lat]);
       return spotOn(segment, t * segment.lengthM);
     });
+  }
+
+  private segmentsNear({ lat, lng }: Point): Segment[] {
+    // The index costs more than one walk, and the server asks each line only once.
+    if (!this.wasAsked) {
+      this.wasAsked = true;
+      return this.segments.filter(
+        ({ from, lengthM }) => this.ruler.distance(from, [lng, lat]) <= lengthM + CELL_M,
+      );
+    }
+    if (this.cells.size === 0) this.segments.forEach((segment) => this.file(segment));
+    return this.cells.get(this.cellOf({ lat, lng })) ?? [];
   }
 
   private file(segment: Segment): void {

@@ -53,7 +53,6 @@ export class Journey {
   readonly outdated: boolean;
   readonly choice: StoredChoice | undefined;
   private readonly plan: StoredPlan | undefined;
-  private line: RouteLine | undefined;
   private alongM = 0;
 
   constructor(stored: Pick<Situation, 'revision' | 'outdated' | 'plan' | 'choice'>) {
@@ -80,7 +79,8 @@ export class Journey {
       return startingWith(estimateLeg(position, next.point, vehicle));
     }
 
-    const line = (this.line ??= new RouteLine(decodeLine(course.polyline)));
+    // Kept between pings, a city's lines would be a third of the server's memory.
+    const line = new RouteLine(decodeLine(course.polyline));
     const { alongM, onRoute } = followRoute(line, position, this.alongM);
     // A rider who is still indoors, far from where the route starts, has not left it.
     if (!onRoute && movedM > OFF_ROUTE_M) return undefined;
