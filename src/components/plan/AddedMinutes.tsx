@@ -1,8 +1,10 @@
 import { formatDuration, type OfferImpact, type Order } from '@pannier/domain';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Text } from '@/src/components/ui';
+import { useAppSelector, useOrders } from '@/src/store';
 import { classes } from '@/src/utils/classes';
 
 import { useServerPlan } from './useStopPlan';
@@ -23,7 +25,10 @@ export interface AddedMinutesProps {
 
 /** What an offer would cost a rider who already has an order. Nothing for any other order. */
 export function AddedMinutes({ order }: AddedMinutesProps): ReactElement | null {
-  const asked = useServerPlan();
+  const { orders } = useOrders();
+  // An open offer reaches a whole zone at once, so only a rider who can see the answer asks.
+  const onScreen = useAppSelector((state) => state.phone.onScreen);
+  const asked = useServerPlan(useIsFocused() && onScreen ? orders : []);
   if (!asked || order.state !== 'offered') return null;
   const impact = asked.plan?.offers.find(({ orderId }) => orderId === order.id);
   const [title, detail] = describeImpact(impact, asked.loading);

@@ -20,7 +20,6 @@ import {
   type RootState,
   selectLatestFix,
   useActiveOrders,
-  useOrders,
   useRider,
   useServerClock,
 } from '@/src/store';
@@ -30,9 +29,8 @@ export interface OrderStop extends PlannedStop {
   order: Order;
 }
 
-/** The server's plan, or null unless a busy rider has another order or offer to weigh. */
-export function useServerPlan(): { plan?: StopPlan; loading: boolean } | null {
-  const { orders } = useOrders();
+/** The server's plan, or null unless these hold an active order and another order or offer. */
+export function useServerPlan(orders: Order[]): { plan?: StopPlan; loading: boolean } | null {
   const needed = orders.length > 1 && orders.some(({ state }) => isActive(state));
   const versions = orders
     .map(({ id, version }) => `${id} ${version}`)
@@ -75,7 +73,7 @@ export function useStopPlan(): OrderStop[] {
   const store = useStore<RootState>();
   const now = useServerClock();
   const toMake = orders.flatMap(stopsOf);
-  const planned = (useServerPlan()?.plan?.stops ?? []).filter((stop) =>
+  const planned = (useServerPlan(orders)?.plan?.stops ?? []).filter((stop) =>
     toMake.some(({ orderId, kind }) => orderId === stop.orderId && kind === stop.kind),
   );
   const stops =
