@@ -88,7 +88,7 @@ export function registerMetrics(app: App): void {
 
   app.get(
     '/metrics',
-    { config: { access: 'public' }, logLevel: 'warn', schema: { hide: true } },
+    { config: { access: 'public', rateLimit: false }, logLevel: 'warn', schema: { hide: true } },
     async ({ headers }, reply) => {
       // Comparing hashes keeps the time taken from telling how much of a guess was right.
       const given = fingerprint(headers.authorization ?? '');
