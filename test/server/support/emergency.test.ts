@@ -100,11 +100,11 @@ describe('an alert', () => {
   });
 
   test('passes the rate limit and load shedding', async () => {
-    const rider = await world.rider();
+    const [rider, other] = [await world.rider(), await world.rider()];
     const flood = await Promise.all(Array.from({ length: 601 }, () => rider.get('/orders/none')));
     expect(flood.map(({ status }) => status)).toContain(429);
     const backlog = vi.spyOn(world.server.app.db, 'backlog').mockReturnValue(1e6);
-    const [shed, alert] = [await rider.get('/me'), await rider.post('/emergency', { at: now() })];
+    const [shed, alert] = [await other.get('/me'), await rider.post('/emergency', { at: now() })];
     backlog.mockRestore();
     expect([shed.status, alert.status]).toEqual([503, 200]);
   });
