@@ -8,7 +8,7 @@ const MAC_BROWSERS = ['Chromium', 'Google Chrome'].map(
   (name) => `/Applications/${name}.app/Contents/MacOS/${name}`,
 );
 
-function findChromium(): string {
+export function findChromium(): string {
   const given = process.env.CHROMIUM_PATH;
   const folders = process.env.PATH?.split(delimiter) ?? [];
   const onPath = BROWSER_NAMES.flatMap((name) => folders.map((folder) => join(folder, name)));

@@ -52,10 +52,10 @@ function runNode(folder: string, args: string[]) {
   return promisify(execFile)(process.execPath, args, { cwd: join(ROOT, folder), env });
 }
 
-export function buildApp() {
+export function buildApp(folder = APP_DIR, flags = ['--no-minify']) {
   const sources = ['app', 'src', 'assets', 'domain', 'dev/app', 'dev/handset', 'web/shared/map'];
-  return buildIfChanged(APP_DIR, [...sources, 'babel.config.js', 'tailwind.config.js'], () =>
-    runNode('dev/app', [EXPO_CLI, 'export', '-p', 'web', '--no-minify', '--output-dir', APP_DIR]),
+  return buildIfChanged(folder, [...sources, 'babel.config.js', 'tailwind.config.js'], () =>
+    runNode('dev/app', [EXPO_CLI, 'export', '-p', 'web', ...flags, '--output-dir', folder]),
   );
 }
 
