@@ -35,7 +35,7 @@ async function ringOffer(sql: Sql, orderId: string): Promise<void> {
       kind: 'offer',
       occasion: `${orderId} ${order.offerExpiresAt}`,
       expiresAt: order.offerExpiresAt,
-      title: `New order: ${formatMoney(order.basePay, order.currency)}`,
+      title: `New offer: ${formatMoney(order.basePay, order.currency)}`,
       body: `Pick up at ${order.storeName}. An offer lasts ${OFFER_LIFE_S} seconds.`,
       path: `orders/${orderId}`,
     })),

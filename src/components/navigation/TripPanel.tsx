@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import { useGoBack } from '@/src/components/layout';
 import { BagLabel, NextAction, OfferBar } from '@/src/components/orders';
 import type { StopWords } from '@/src/components/plan';
+import { SyncNotices } from '@/src/components/sync';
 import { Divider, Icon, IconButton, Text } from '@/src/components/ui';
 import { hasArrived, type Journey } from '@/src/services/journey';
 
@@ -28,6 +29,7 @@ export function TripPanel({ journey, order, stop, words }: TripPanelProps): Reac
   const arrived = useJourneyState(journey, hasArrived) || stop.reached;
   return (
     <View className="gap-2 px-gutter py-3">
+      <SyncNotices newestOnly />
       <OfferBar />
       {order.state === 'at_store' && order.pickupCode ? (
         <BagLabel code={order.pickupCode} customerFirstName={order.customerFirstName} />

@@ -20,14 +20,19 @@ function messageOf({ reason, refused, forSupport }: Notice, waiting: QueueEntry[
     : `${told}\nSupport has a copy of your work.`;
 }
 
+export interface SyncNoticesProps {
+  /** For a screen that does not scroll. */
+  newestOnly?: boolean;
+}
+
 /** What the server refused or took away, and why. Each stays until the rider dismisses it. */
-export function SyncNotices(): ReactElement {
+export function SyncNotices({ newestOnly }: SyncNoticesProps): ReactElement {
   const dispatch = useAppDispatch();
   const notices = useAppSelector((state) => state.notices);
   const waiting = useAppSelector(selectWaitingEntries);
   return (
     <>
-      {notices.map((notice) => (
+      {notices.slice(newestOnly ? -1 : 0).map((notice) => (
         <Banner
           key={notice.lane}
           tone="warning"

@@ -24,7 +24,7 @@ function ring({ id, basePay, currency, storeName }: Order): AppThunk {
     const pushRings = !phone.onScreen && connection.pushable;
     if (pushRings || selectRider(getState())?.notifyOffers === false) return;
 
-    const title = `New order: ${formatMoney(basePay, currency)}`;
+    const title = `New offer: ${formatMoney(basePay, currency)}`;
     haptics.play('offer');
     if (phone.permissions.notifications !== 'granted') return speech.say(title);
     notifications

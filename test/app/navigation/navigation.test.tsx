@@ -52,6 +52,17 @@ test('shows and speaks the next turn until muted, and holds the screen awake unt
   expect(phone.awakeHolds).toBe(0);
 });
 
+test("tells of the other order's cancellation without leaving the route", async () => {
+  const rig = setUpRouting();
+  const other = rig.server.orderAt('accepted');
+  const order = rig.server.orderAt('picked_up', TO_DOOR);
+  const { pathname } = await navigate(rig, order);
+  await act(async () => rig.server.cancel(other.id));
+  await pass(1000);
+  expect(screen.getByText(/This order was cancelled/)).toBeOnTheScreen();
+  expect(pathname()).toBe(`/orders/${order.id}/navigation`);
+});
+
 test('with no route it draws a straight line, and hands the stop to another maps app', async () => {
   const rig = setUp();
   rig.server.route('GET /route', () => {

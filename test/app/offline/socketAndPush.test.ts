@@ -89,7 +89,7 @@ describe('an offer', () => {
     server.socket.emit({ type: 'ready' });
     await pass(61_000);
 
-    expect(phone.notifications.rung).toMatchObject([{ id, title: 'New order: €6.50' }]);
+    expect(phone.notifications.rung).toMatchObject([{ id, title: 'New offer: €6.50' }]);
     expect(phone.vibrations).toEqual(['offer']);
     expect(acks(server)).toEqual([{ type: 'ack', orderId: id }]);
     expect(phone.notifications.dismissedIds).toEqual([id]);
@@ -133,7 +133,7 @@ describe('an offer', () => {
     for (const rig of [denied, quiet]) (await startHeadless(rig)).server.offer();
     await pass();
 
-    expect(denied.phone.spoken).toEqual(['New order: €6.50']);
+    expect(denied.phone.spoken).toEqual(['New offer: €6.50']);
     expect([quiet.phone.vibrations, quiet.phone.notifications.rung]).toEqual([[], []]);
   });
 });
