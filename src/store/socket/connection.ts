@@ -1,7 +1,6 @@
 import {
   type ClientEvent,
   CLOSE_NOT_ALLOWED,
-  HEARTBEAT_INTERVAL_S,
   HEARTBEAT_SILENCE_LIMIT_S,
   type RiderEvent,
   riderEventSchema,
@@ -20,7 +19,8 @@ import type { AppStore } from '../store';
 import { every, stopAll, watch } from '../watch';
 import { onSocketEvent, tellListeners } from './events';
 
-const HEARTBEAT_MS = HEARTBEAT_INTERVAL_S * SECOND_MS;
+// Slower than a web page's, since a rider pays for it all shift.
+const HEARTBEAT_MS = 15 * SECOND_MS;
 const SILENCE_LIMIT_MS = HEARTBEAT_SILENCE_LIMIT_S * SECOND_MS;
 
 onSocketEvent('ready', () => connectionChanged({ live: true, reachable: true }));
