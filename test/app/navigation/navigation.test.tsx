@@ -59,7 +59,7 @@ test("tells of the other order's cancellation without leaving the route", async 
   const { pathname } = await navigate(rig, order);
   await act(async () => rig.server.cancel(other.id));
   await pass(1000);
-  expect(screen.getByText(/This order was cancelled/)).toBeOnTheScreen();
+  expect(screen.getByText('Order cancelled')).toBeOnTheScreen();
   expect(pathname()).toBe(`/orders/${order.id}/navigation`);
 });
 
