@@ -1,6 +1,5 @@
 import { SECOND_MS } from '@pannier/domain';
 
-import type { Database } from '../database';
 import { serverBusy } from './errors';
 import type { App } from './server';
 
@@ -15,6 +14,7 @@ declare module 'fastify' {
 // Short turns are therefore what lets an emergency through a crowd.
 const STARTS_PER_TURN = 4;
 const BATCHED_STARTS_PER_TURN = 128;
+const SHARE_WHILE_CLIENTS_CONNECT = 1 / 4;
 /** A line pauses while the database is this many of its turns behind. */
 const BACKLOG_IN_TURNS = 3;
 const PAUSE_MS = 2;
@@ -30,12 +30,16 @@ interface Waiting {
 }
 
 /** A queue that starts at most `perTurn` requests in each turn, and refuses those that waited too long. */
-function openLine(db: Database, perTurn: number): (start: Waiting['start']) => void {
+function openLine({ db, server }: App, perTurn: number): (start: Waiting['start']) => void {
   const line: Waiting[] = [];
+  let share = 1;
+  server.on('connection', () => (share = SHARE_WHILE_CLIENTS_CONNECT));
 
   function admitSome(): void {
-    for (let room = perTurn; line[0]; room -= 1) {
-      if (room === 0) return void setImmediate(admitSome);
+    let room = perTurn * share;
+    share = 1;
+    for (; line[0]; room -= 1) {
+      if (room <= 0) return void setImmediate(admitSome);
       const limitMs = line.length > CROWD ? LONGEST_WAIT_IN_A_CROWD_MS : LONGEST_WAIT_MS;
       const isLate = performance.now() - line[0].since > limitMs;
       if (!isLate && db.backlog() >= perTurn * BACKLOG_IN_TURNS) {
@@ -56,8 +60,8 @@ function openLine(db: Database, perTurn: number): (start: Waiting['start']) => v
  * `rateLimit: false` never waits.
  */
 export function registerAdmission(app: App): void {
-  const usualLine = openLine(app.db, STARTS_PER_TURN);
-  const quickLine = openLine(app.db, BATCHED_STARTS_PER_TURN);
+  const usualLine = openLine(app, STARTS_PER_TURN);
+  const quickLine = openLine(app, BATCHED_STARTS_PER_TURN);
   app.addHook('preHandler', (request, _reply, start) => {
     const { rateLimit, batched } = request.routeOptions.config;
     // A client without its socket polls, so holding sockets back would only add to the load.
