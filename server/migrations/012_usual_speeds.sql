@@ -18,12 +18,14 @@ CREATE TRIGGER stamp_change BEFORE INSERT OR UPDATE ON usual_speeds
 -- A histogram of whole trips, by their predicted time (band) and by how far off that was (bin).
 CREATE TABLE trip_outcomes (
   vehicle text NOT NULL,
+  -- Whether the rider was moving when the prediction was made.
+  under_way boolean NOT NULL,
   band smallint NOT NULL,
   bin smallint NOT NULL,
   trips double precision NOT NULL,
   updated_at timestamptz NOT NULL DEFAULT now(),
   changed_in xid8 NOT NULL,
-  PRIMARY KEY (vehicle, band, bin)
+  PRIMARY KEY (vehicle, under_way, band, bin)
 );
 
 CREATE TRIGGER stamp_change BEFORE INSERT OR UPDATE ON trip_outcomes

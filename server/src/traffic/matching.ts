@@ -1,4 +1,4 @@
-import { distanceM, type Point, type RouteLine, type Vehicle } from '@pannier/domain';
+import { distanceM, type Point, RouteLine, travelHeading, type Vehicle } from '@pannier/domain';
 import CheapRuler from 'cheap-ruler';
 
 import type { Engine } from '../routing/engine/engine';
@@ -29,6 +29,17 @@ export interface MatchedTrail {
 
 export function isJump(from: Fix, to: Fix): boolean {
   return distanceM(from, to) > FASTEST_SPEED * (to.atS - from.atS);
+}
+
+/** The heading that a phone would have sent with this fix. None when it was not moving. */
+export function headingAt(fixes: Fix[], index: number): number | undefined {
+  const [before, here] = [fixes[index - 1], fixes[index]];
+  if (!before || !here) return undefined;
+  const lastMove = new RouteLine([before, here]);
+  const speed = lastMove.lengthM / (here.atS - before.atS);
+  return (
+    travelHeading({ ...here, speed, heading: Math.round(lastMove.at(0).bearing) }) ?? undefined
+  );
 }
 
 /** Puts fixes in order, thins them, and drops each one that leaps away and straight back. */

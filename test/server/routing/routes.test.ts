@@ -1,4 +1,4 @@
-import { encodeLine, routeListSchema } from '@pannier/domain';
+import { encodeLine, RouteLine, routeListSchema } from '@pannier/domain';
 import fc from 'fast-check';
 import { afterAll, describe, expect, test } from 'vitest';
 
@@ -57,6 +57,14 @@ describe('GET /route', () => {
     const street = TOWN_STREETS.filter((each) => each.oneWay)[20];
     expect(passes(await firstRoute(car, street.from, street.to), street.middle)).toBe(true);
     expect(passes(await firstRoute(car, street.to, street.from), street.middle)).toBe(false);
+  });
+
+  test('does not go round the block for a fix that has strayed just into a one-way street', async () => {
+    const { from: junction, middle } = TOWN_STREETS.filter((each) => each.oneWay)[20];
+    const backFrom = async (metres: number) =>
+      (await firstRoute(car, new RouteLine([junction, middle]).at(metres), junction)).distanceM;
+    expect(await backFrom(10)).toBeLessThan(20);
+    expect(await backFrom(25)).toBeGreaterThan(200);
   });
 
   test('obeys a turn ban', async () => {

@@ -22,6 +22,15 @@ const car = await world.rider({ vehicle: 'car' });
 
 const learnedRows = () => world.db.rows('SELECT * FROM usual_speeds ORDER BY vehicle, key');
 
+async function writeTrips(name: string, trips) {
+  const rows = trips.flatMap((pings, id) =>
+    pings.map((ping) => `${id},${ping.at},${ping.lat},${ping.lng}`),
+  );
+  const file = join(world.folder, `${name}.csv.gz`);
+  await writeFile(file, gzipSync(['trip_id,time_utc,lat,lng', ...rows].join('\n')));
+  return file;
+}
+
 describe('admin traffic learn', async () => {
   const etaAt = async (departAt: string, vehicle = 'car') =>
     (await firstRoute(car, AVENUE.west, AVENUE.east, `&departAt=${departAt}&vehicle=${vehicle}`))
@@ -45,11 +54,7 @@ describe('admin traffic learn', async () => {
     trips[0].map((ping) => ({ ...ping, lat: ping.lat + 1 })),
     trips[0].map((ping) => ({ ...ping, at: '01/02/2016 12:00:00' })),
   ];
-  const rows = [...trips, ...useless].flatMap((pings, id) =>
-    pings.map((ping) => `${id},${ping.at},${ping.lat},${ping.lng}`),
-  );
-  const file = join(world.folder, 'trips.csv.gz');
-  await writeFile(file, gzipSync(['trip_id,time_utc,lat,lng', ...rows].join('\n')));
+  const file = await writeTrips('trips', [...trips, ...useless]);
   const learn = () => runAdmin(world.adminSettings, `traffic learn ${file} --vehicle car`);
 
   test("learns each hour's pace on the zone's clock, for that vehicle, and says what it skipped", async () => {
@@ -74,6 +79,19 @@ describe('admin traffic learn', async () => {
     const before = await learnedRows();
     expect((await learn()).stdout).toContain('Skipped 60: already learned');
     expect(await learnedRows()).toEqual(before);
+  });
+
+  test('allows more time from a standstill where riders are slow to get going', async () => {
+    const slowStart = [...times(10, 0), ...times(15, avenue.lengthM / 150)];
+    const daily = Array.from({ length: 200 }, (_, day) =>
+      ride(avenue, slowStart, { endMs: Date.UTC(2016, 0, day, 12) }),
+    );
+    const slowStarts = await writeTrips('slow-starts', daily);
+    await runAdmin(world.adminSettings, `traffic learn ${slowStarts} --vehicle motorbike`);
+
+    const etaS = async (more = '') =>
+      (await firstRoute(car, AVENUE.west, AVENUE.east, `&vehicle=motorbike${more}`)).durationS;
+    await expect.poll(async () => (await etaS()) - (await etaS('&heading=90'))).toBeGreaterThan(30);
   });
 });
 

@@ -50,8 +50,12 @@ function viaOf(steps: RouteStep[], others: RouteStep[][]): string {
 }
 
 export async function findRoutes(engine: Engine, trip: Trip): Promise<Route[]> {
+  const underWay = trip.heading !== undefined;
   const routes = chooseRoutes(await findCandidates(engine, trip, 'guided')).map((candidate) => {
-    const time = engine.outcomes.travelTime(trip.vehicle, totalS(candidate));
+    const time = engine.outcomes.travelTime(trip.vehicle, {
+      predictedS: totalS(candidate),
+      underWay,
+    });
     return {
       ...time,
       distanceM: Math.round(candidate.line.lengthM),

@@ -15,7 +15,7 @@ import { type Course, estimateLeg, type Leg, NO_RIDE } from '../journeys/plan';
 import type { Engine } from './engine';
 import { timeLine } from './retiming';
 import { type Effort, findCandidates, type Trip } from './search';
-import { type TimedPath, totalS } from './timing';
+import type { TimedPath } from './timing';
 
 /** A thorough search seldom beats a rough one by more than this. */
 const BEST_CASE_OF_ROUGH = 0.75;
@@ -40,15 +40,27 @@ export interface PlanReply {
 /** Without a path where no road leads. */
 type TimedLeg = { time: Leg; path?: TimedPath };
 
-function legOver(engine: Engine, vehicle: Vehicle, path: TimedPath): TimedLeg {
-  return { path, time: engine.outcomes.travelTime(vehicle, totalS(path)) };
+type Start = Pick<Trip, 'vehicle' | 'heading'>;
+
+function timeLeft(
+  engine: Engine,
+  { vehicle, heading }: Start,
+  path: TimedPath,
+  index: number,
+): Leg {
+  const underWay = index > 0 || heading !== undefined;
+  return engine.outcomes.travelTime(vehicle, { predictedS: path.leftS[index] ?? 0, underWay });
+}
+
+function legOver(engine: Engine, start: Start, path: TimedPath): TimedLeg {
+  return { path, time: timeLeft(engine, start, path, 0) };
 }
 
 async function findLeg(engine: Engine, trip: Trip, effort: Effort): Promise<TimedLeg> {
   if (estimateRide(trip.from, trip.to, trip.vehicle).durationS === 0) return { time: NO_RIDE };
   const found = await findCandidates(engine, trip, effort).catch(unlessUnroutable);
   return found
-    ? legOver(engine, trip.vehicle, found[0])
+    ? legOver(engine, trip, found[0])
     : { time: estimateLeg(trip.from, trip.to, trip.vehicle) };
 }
 
@@ -59,14 +71,15 @@ export async function roughTimes(engine: Engine, trips: Trip[]): Promise<number[
   return times;
 }
 
-function courseOver(engine: Engine, vehicle: Vehicle, { line, leftS }: TimedPath): Course {
+function courseOver(engine: Engine, start: Start, path: TimedPath): Course {
+  const { line } = path;
   let lastM = -Infinity;
   const kept = [...line.points.entries()].filter(([index]) => {
     const isDue = line.metresTo(index) - lastM >= CHECKPOINT_SPACING_M;
     if (isDue) lastM = line.metresTo(index);
     return isDue || index === line.points.length - 1;
   });
-  const left = kept.map(([index]) => engine.outcomes.travelTime(vehicle, leftS[index] ?? 0));
+  const left = kept.map(([index]) => timeLeft(engine, start, path, index));
   return {
     polyline: encodeLine(kept.map(([, point]) => point)),
     durationS: left.map((time) => time.durationS),
@@ -94,7 +107,7 @@ export async function planJourney(engine: Engine, request: PlanRequest): Promise
   if (chosen) {
     const path = await timeLine(engine, chosen.points, vehicle).catch(unlessUnroutable);
     const key = keyOf(undefined, chosen.stop);
-    if (path && !path.closed) settled.set(key, legOver(engine, vehicle, path));
+    if (path && !path.closed) settled.set(key, legOver(engine, request, path));
   }
   for (const [first] of sequences) {
     if (first?.reached) settled.set(keyOf(undefined, first), { time: NO_RIDE });
@@ -122,7 +135,7 @@ export async function planJourney(engine: Engine, request: PlanRequest): Promise
     return {
       stops,
       legs: legs.map((leg) => leg.time),
-      course: legs[0]?.path ? courseOver(engine, vehicle, legs[0].path) : null,
+      course: legs[0]?.path ? courseOver(engine, request, legs[0].path) : null,
       roadMarks: legs.flatMap(({ path }) => (path ? roadMarks(path.line) : [])),
     };
   }

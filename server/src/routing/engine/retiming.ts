@@ -34,7 +34,7 @@ export async function retimeRoute(
     (spot) => engine.live.roadUnder(spot)?.level,
   );
   return {
-    ...engine.outcomes.travelTime(vehicle, totalS(timed)),
+    ...engine.outcomes.travelTime(vehicle, { predictedS: totalS(timed), underWay: true }),
     traffic: trafficStretches(levels),
     closed: timed.closed,
   };

@@ -28,6 +28,8 @@ const PREFERENCES: Record<Vehicle, object[]> = {
 /** A bike is not sent a quicker way that is this much less pleasant, as a main road is. */
 const MOST_ADDED_DISCOMFORT = 1.1;
 const AT_AN_END_M = 30;
+/** The road nearest to a fix is often a side street or the other carriageway, with a long way round. */
+const GPS_ERROR_M = 15;
 
 export interface Trip {
   from: Point;
@@ -84,6 +86,7 @@ export async function findCandidates(
     settings.map((preferences) => {
       const search: Search = {
         ...trip,
+        startWithinM: GPS_ERROR_M,
         preferences,
         live: conditions.live,
         avoided: [],

@@ -33,6 +33,8 @@ export interface Search {
   to: Point;
   vehicle: Vehicle;
   heading?: number | undefined;
+  /** The route may start on any road this near to `from`, or else starts on the nearest. */
+  startWithinM: number;
   /** Costing options. */
   preferences: object;
   alternates: number;
@@ -62,11 +64,12 @@ export class Valhalla {
   async route(search: Search): Promise<FoundRoute[]> {
     const { from, to, heading } = search;
     const costing = COSTINGS[search.vehicle];
-    const facing = heading !== undefined && { heading: Math.round(heading) % 360, radius: 15 };
+    const facing = heading !== undefined && { heading: Math.round(heading) % 360 };
+    const nearby = { radius: search.startWithinM, rank_candidates: false };
     const reply = await this.actor
       .route({
         locations: [
-          { ...toLocation(from), ...EVEN_IF_CLOSED, ...facing },
+          { ...toLocation(from), ...EVEN_IF_CLOSED, ...nearby, ...facing },
           { ...toLocation(to), ...EVEN_IF_CLOSED },
         ],
         costing,

@@ -8,9 +8,16 @@ export interface Moment {
   hour: number;
 }
 
+/** Where a piece of road lies, from broad to narrow. Each number includes the road's class. */
+export interface Place {
+  roadClass: number;
+  area: number;
+  street: number;
+}
+
 export interface Layer {
   /** Pieces with the same key share a factor. Keys are stored, so a layer's meaning is for good. */
-  keyOf: (piece: Piece, moment: Moment) => number;
+  keyOf: (place: Place, moment: Moment) => number;
   /** Seconds of riding that it takes to move a factor half-way from 1 to what was seen. */
   doubtS: number;
 }
@@ -19,19 +26,17 @@ const MOST_LAYERS = 16;
 const AREA_M = 1000;
 const STREET_M = 300;
 const ROAD_CLASSES = 3;
+const HOURS_OF_WEEK = 3 * 24;
 
-/** Side street, main road or motorway. The bounds avoid round speeds, which many roads have. */
-function roadClass({ speed }: Piece): number {
-  return Number(speed > 33 * KMH) + Number(speed > 63 * KMH);
-}
-
-function area(piece: Piece): number {
-  return cellOf(piece, AREA_M) * ROAD_CLASSES + roadClass(piece);
-}
-
-function street(piece: Piece): number {
+export function placeOf(piece: Piece): Place {
+  // Side street, main road or motorway. The bounds avoid round speeds, which many roads have.
+  const roadClass = Number(piece.speed > 33 * KMH) + Number(piece.speed > 63 * KMH);
   const heading = cellOf(piece, STREET_M) * COMPASS_POINTS + compassPoint(piece.bearing);
-  return heading * ROAD_CLASSES + roadClass(piece);
+  return {
+    roadClass,
+    area: cellOf(piece, AREA_M) * ROAD_CLASSES + roadClass,
+    street: heading * ROAD_CLASSES + roadClass,
+  };
 }
 
 /** Monday to Friday share their hours. */
@@ -46,15 +51,16 @@ function period({ day, hour }: Moment): number {
 }
 
 function layer(number: number, doubtS: number, keyWithin: Layer['keyOf']): Layer {
-  return { doubtS, keyOf: (piece, moment) => keyWithin(piece, moment) * MOST_LAYERS + number };
+  return { doubtS, keyOf: (place, moment) => keyWithin(place, moment) * MOST_LAYERS + number };
 }
 
 /** From broad to narrow. Each learns what the ones before it leave unexplained. */
 export const LAYERS: Layer[] = [
-  layer(0, 600, roadClass),
-  layer(1, 3000, (piece, moment) => hourOfWeek(moment) * ROAD_CLASSES + roadClass(piece)),
-  layer(2, 10_000, (_piece, { day, hour }) => day * 4 + Math.floor(hour / 6)),
-  layer(3, 200, area),
-  layer(4, 200, street),
-  layer(5, 200, (piece, moment) => street(piece) * 3 + period(moment)),
+  layer(0, 600, ({ roadClass }) => roadClass),
+  layer(1, 3000, ({ roadClass }, moment) => hourOfWeek(moment) * ROAD_CLASSES + roadClass),
+  layer(2, 10_000, (_place, { day, hour }) => day * 4 + Math.floor(hour / 6)),
+  layer(3, 200, ({ area }) => area),
+  layer(4, 200, ({ street }) => street),
+  layer(5, 200, ({ street }, moment) => street * 3 + period(moment)),
+  layer(6, 1000, ({ area }, moment) => area * HOURS_OF_WEEK + hourOfWeek(moment)),
 ];

@@ -5,7 +5,7 @@ import type { Engine } from '../../routing/engine/engine';
 import { findCandidates } from '../../routing/engine/search';
 import { totalS } from '../../routing/engine/timing';
 import { unlessUnroutable } from '../../routing/failures';
-import { type Fix, isJump, matchTrail, tidyFixes } from '../matching';
+import { type Fix, headingAt, isJump, matchTrail, tidyFixes } from '../matching';
 import { addOutcomes, type Outcome } from './outcomes';
 import { passagesOf } from './passages';
 import { addTallies, type Passage } from './speeds';
@@ -22,7 +22,7 @@ export type Verdict =
 
 interface Lesson {
   passages: Passage[];
-  outcome: Outcome | undefined;
+  outcome?: Outcome | undefined;
 }
 
 /** A trip is known by its ends, so that it is the same trip under any id and in any file. */
@@ -39,21 +39,36 @@ export function isDirectTrip(fixes: Fix[]): boolean {
   return riddenM >= SHORTEST_TRIP_M && riddenM <= MOST_ROUNDABOUT * distanceM(from, to);
 }
 
-/** What would have been promised for this trip, had it been asked before learning from it. */
-async function judge(engine: Engine, fixes: Fix[], vehicle: Vehicle): Promise<Outcome | undefined> {
-  if (!isDirectTrip(fixes)) return undefined;
-  const [from, to] = [fixes[0], fixes.at(-1)] as [Fix, Fix];
-  const trip = { from, to, vehicle, departAtMs: from.atS * SECOND_MS };
+/** The fix to judge a trip from, if any: the first for half of them, and any one for the rest. */
+function drawJudgedFix(name: string, fixes: Fix[]): number | undefined {
+  const lots = Buffer.from(name, 'base64url');
+  if (lots.readUInt32BE(0) % JUDGED_ONE_IN !== 0) return undefined;
+  return lots.readUInt8(4) % 2 === 0 ? 0 : lots.readUInt32BE(5) % (fixes.length - 1);
+}
+
+/** What would have been promised at this fix of a trip, had it been asked before learning from it. */
+async function judge(
+  engine: Engine,
+  fixes: Fix[],
+  vehicle: Vehicle,
+  index: number,
+): Promise<Outcome | undefined> {
+  // Over a trip's last few metres, time taken ÷ time promised can be in the hundreds.
+  if (!isDirectTrip(fixes) || !isDirectTrip(fixes.slice(index))) return undefined;
+  const [from, to] = [fixes[index], fixes.at(-1)] as [Fix, Fix];
+  const heading = headingAt(fixes, index);
+  const trip = { from, to, vehicle, heading, departAtMs: from.atS * SECOND_MS };
   const found = await findCandidates(engine, trip, 'thorough').catch(unlessUnroutable);
   const predictedS = found ? totalS(found[0]) : 0;
-  return predictedS > 0 ? { predictedS, takenS: to.atS - from.atS } : undefined;
+  const underWay = heading !== undefined;
+  return predictedS > 0 ? { predictedS, underWay, takenS: to.atS - from.atS } : undefined;
 }
 
 async function study(
   engine: Engine,
   fixes: Fix[],
   vehicle: Vehicle,
-  isJudged: boolean,
+  judgedFix: number | undefined,
 ): Promise<Lesson | Verdict> {
   const [start] = fixes;
   if (!start || fixes.length < FEWEST_FIXES) return 'too few fixes';
@@ -62,7 +77,8 @@ async function study(
   const moment = engine.zones.momentAt(start, start.atS * SECOND_MS);
   const passages = matched ? passagesOf(matched, moment) : [];
   if (passages.length === 0) return 'fits no roads on the map';
-  return { passages, outcome: isJudged ? await judge(engine, fixes, vehicle) : undefined };
+  if (judgedFix === undefined) return { passages };
+  return { passages, outcome: await judge(engine, fixes, vehicle, judgedFix) };
 }
 
 async function saveLessons(
@@ -94,8 +110,8 @@ export async function learnFromTrips(
 ): Promise<Verdict[]> {
   const named = trips.map(tidyFixes).map((fixes) => {
     const name = fingerprintOf(fixes, vehicle);
-    const isJudged = Buffer.from(name, 'base64url').readUInt32BE() % JUDGED_ONE_IN === 0;
-    return { fixes, name, isJudged, verdict: 'already learned' as Verdict };
+    const judgedFix = drawJudgedFix(name, fixes);
+    return { fixes, name, judgedFix, verdict: 'already learned' as Verdict };
   });
   const stored = await engine.db.rows<{ fingerprint: string }>(
     'SELECT fingerprint FROM learned_trips WHERE fingerprint = ANY ($1)',
@@ -107,8 +123,9 @@ export async function learnFromTrips(
   for (const isJudged of [false, true]) {
     const lessons = new Map<string, Lesson>();
     for (const trip of named) {
-      if (trip.isJudged !== isJudged || known.has(trip.name) || lessons.has(trip.name)) continue;
-      const result = await study(engine, trip.fixes, vehicle, isJudged);
+      if (isJudged !== (trip.judgedFix !== undefined)) continue;
+      if (known.has(trip.name) || lessons.has(trip.name)) continue;
+      const result = await study(engine, trip.fixes, vehicle, trip.judgedFix);
       if (typeof result !== 'string') lessons.set(trip.name, result);
       trip.verdict = typeof result === 'string' ? result : 'learned';
     }

@@ -18,8 +18,13 @@ type Histogram = [bin: number, trips: number][];
 const SHARES: Ratios = { earliestS: 0.1, durationS: 0.5, latestS: 0.9 };
 const UNLEARNED: Ratios = { earliestS: 0.8, durationS: 1, latestS: 1.5 };
 
-export interface Outcome {
+interface Prediction {
   predictedS: number;
+  /** The rider was already moving, and so needed no time to get going. */
+  underWay: boolean;
+}
+
+export interface Outcome extends Prediction {
   takenS: number;
 }
 
@@ -29,6 +34,10 @@ function eachRatio(valueOf: (name: keyof Ratios) => number): Ratios {
     earliestS: valueOf('earliestS'),
     latestS: valueOf('latestS'),
   };
+}
+
+function groupOf(vehicle: Vehicle, underWay: boolean): string {
+  return `${vehicle} ${underWay}`;
 }
 
 function bandOf(predictedS: number): number {
@@ -50,31 +59,35 @@ function ratiosOf(histogram: Histogram, assumed: Ratios): Ratios {
 /** How whole trips turned out against their prediction, which corrects an ETA and gives its range. */
 export class TripOutcomes {
   private readonly readChanges: () => Promise<
-    { vehicle: Vehicle; band: number; bin: number; trips: number }[]
+    { vehicle: Vehicle; underWay: boolean; band: number; bin: number; trips: number }[]
   >;
   private readonly counts = new Map<string, Map<number, number>>();
-  private readonly ratios = new Map<Vehicle, Ratios[]>();
+  private readonly ratios = new Map<string, Ratios[]>();
 
   constructor(sql: Sql) {
-    this.readChanges = changeFeed(sql, 'trip_outcomes', 'vehicle, band, bin, trips');
+    this.readChanges = changeFeed(sql, 'trip_outcomes', 'vehicle, under_way, band, bin, trips');
   }
 
   async catchUp(): Promise<void> {
-    const changes = await this.readChanges();
-    for (const { vehicle, band, bin, trips } of changes) this.binsOf(vehicle, band).set(bin, trips);
-    for (const vehicle of new Set(changes.map((change) => change.vehicle))) {
-      const histograms = BANDS.map((band) => [...this.binsOf(vehicle, band)]);
+    const changed = new Set<string>();
+    for (const { vehicle, underWay, band, bin, trips } of await this.readChanges()) {
+      const group = groupOf(vehicle, underWay);
+      this.binsOf(group, band).set(bin, trips);
+      changed.add(group);
+    }
+    for (const group of changed) {
+      const histograms = BANDS.map((band) => [...this.binsOf(group, band)]);
       const overall = ratiosOf(histograms.flat(), UNLEARNED);
       this.ratios.set(
-        vehicle,
+        group,
         histograms.map((histogram) => ratiosOf(histogram, overall)),
       );
     }
   }
 
-  travelTime(vehicle: Vehicle, predictedS: number): TravelTime {
+  travelTime(vehicle: Vehicle, { predictedS, underWay }: Prediction): TravelTime {
     const position = bandOf(predictedS) - FIRST_BAND;
-    const bands = this.ratios.get(vehicle) ?? [];
+    const bands = this.ratios.get(groupOf(vehicle, underWay)) ?? [];
     const below = bands[Math.floor(position)] ?? UNLEARNED;
     const above = bands[Math.ceil(position)] ?? UNLEARNED;
     const between = position % 1;
@@ -83,22 +96,24 @@ export class TripOutcomes {
     );
   }
 
-  private binsOf(vehicle: Vehicle, band: number): Map<number, number> {
-    const bins = this.counts.get(`${vehicle} ${band}`) ?? new Map<number, number>();
-    this.counts.set(`${vehicle} ${band}`, bins);
+  private binsOf(group: string, band: number): Map<number, number> {
+    const bins = this.counts.get(`${group} ${band}`) ?? new Map<number, number>();
+    this.counts.set(`${group} ${band}`, bins);
     return bins;
   }
 }
 
 export async function addOutcomes(tx: Sql, vehicle: Vehicle, outcomes: Outcome[]): Promise<void> {
   await tx.run(
-    `INSERT INTO trip_outcomes AS known (vehicle, band, bin, trips)
-     SELECT $1, band, bin, count(*) FROM unnest($2::smallint[], $3::smallint[]) AS seen (band, bin)
-      GROUP BY band, bin ORDER BY band, bin
-     ON CONFLICT (vehicle, band, bin) DO UPDATE
+    `INSERT INTO trip_outcomes AS known (vehicle, under_way, band, bin, trips)
+     SELECT $1, under_way, band, bin, count(*)
+       FROM unnest($2::boolean[], $3::smallint[], $4::smallint[]) AS seen (under_way, band, bin)
+      GROUP BY under_way, band, bin ORDER BY under_way, band, bin
+     ON CONFLICT (vehicle, under_way, band, bin) DO UPDATE
         SET trips = faded(known.trips, known.updated_at) + excluded.trips, updated_at = now()`,
     [
       vehicle,
+      outcomes.map(({ underWay }) => underWay),
       outcomes.map(({ predictedS }) => Math.round(bandOf(predictedS))),
       outcomes.map(({ predictedS, takenS }) =>
         Math.round(Math.log(takenS / predictedS) / BIN_WIDTH),

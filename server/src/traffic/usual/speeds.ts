@@ -3,7 +3,7 @@ import type { Vehicle } from '@pannier/domain';
 import type { Sql } from '../../database';
 import type { Piece } from '../../routing/engine/path';
 import { changeFeed } from '../changeFeed';
-import { type Layer, LAYERS, type Moment } from './layers';
+import { type Layer, LAYERS, type Moment, placeOf } from './layers';
 
 /** The map's times are for empty roads and green lights. This allows for a town. */
 export const UNLEARNED_FACTOR: Record<Vehicle, number> = { bike: 1.1, motorbike: 1.2, car: 1.3 };
@@ -52,9 +52,10 @@ export class UsualSpeeds {
   }
 
   secondsOn(piece: Piece, vehicle: Vehicle, moment: Moment): number {
+    const place = placeOf(piece);
     let seconds = unlearnedS(piece, vehicle);
     for (const layer of LAYERS) {
-      seconds *= factorOf(layer, this.known[vehicle].get(layer.keyOf(piece, moment)));
+      seconds *= factorOf(layer, this.known[vehicle].get(layer.keyOf(place, moment)));
     }
     return seconds;
   }
@@ -64,12 +65,13 @@ export class UsualSpeeds {
     const added: Tallies = new Map();
     const lessons = passages.map((passage) => ({
       passage,
+      place: placeOf(passage.piece),
       key: 0,
       expectedS: unlearnedS(passage.piece, vehicle),
     }));
     for (const layer of LAYERS) {
       for (const lesson of lessons) {
-        lesson.key = layer.keyOf(lesson.passage.piece, lesson.passage.moment);
+        lesson.key = layer.keyOf(lesson.place, lesson.passage.moment);
         const { takenS, expectedS } = added.get(lesson.key) ?? NOTHING;
         added.set(lesson.key, {
           takenS: takenS + lesson.passage.takenS,
