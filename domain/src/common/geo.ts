@@ -1,5 +1,8 @@
 import CheapRuler from 'cheap-ruler';
 
+/** Of latitude anywhere, and of longitude at the equator. */
+export const METRES_PER_DEGREE = 111_320;
+
 export interface Point {
   lat: number;
   lng: number;

@@ -1,7 +1,6 @@
-import type { Point } from '../common';
+import { METRES_PER_DEGREE, type Point } from '../common';
 
 const BLUR_M = 200;
-const METRES_PER_DEGREE = 111_320;
 
 /** The nearest corner of a 200 m grid: the neighbourhood, but not the door. */
 export function blurPoint({ lat, lng }: Point): Point {

@@ -6,7 +6,7 @@ import { sweepPasswordAttempts } from './throttle';
 export * from './access';
 export * from './accounts';
 export { identifierReadings } from './firstFactor';
-export { endSession, type Session } from './sessions';
+export type { Session } from './sessions';
 
 const SWEEP_EVERY_S = 10 * 60;
 

@@ -5,6 +5,7 @@ import { registerSettlement } from './settlement';
 
 export { addAdjustment, readBalance } from './ledger';
 export { payOutClosingBalance } from './payouts';
+export { PAYOUT_IS_STUCK } from './settlement';
 
 export function registerEarnings(app: App): void {
   registerEarningsRoutes(app);

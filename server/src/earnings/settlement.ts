@@ -6,6 +6,9 @@ import type { App } from '../http';
 import { holdRider, pushToRiders } from '../riders';
 import { payOutClosingBalance, SETTLEMENT_JOB } from './payouts';
 
+/** True for a row of `payouts` that has waited too long for the provider's last word. */
+export const PAYOUT_IS_STUCK = `settled_at IS NULL AND requested_at < now() - interval '1 hour'`;
+
 // A provider that hangs holds a slot for the whole of its timeout.
 const PAYOUTS_AT_ONCE = 32;
 const MIN_RECHECK_S = 1;

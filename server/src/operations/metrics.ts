@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@pannier/domain';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 
+import { PAYOUT_IS_STUCK } from '../earnings';
 import { fingerprint } from '../hashing';
 import { type App, notFound } from '../http';
 
@@ -17,8 +18,7 @@ const FLEET_GAUGES = [
   {
     name: 'stuck_payouts',
     help: 'Payouts with no final answer after an hour',
-    sql: `SELECT count(*) FROM payouts
-           WHERE settled_at IS NULL AND requested_at < now() - interval '1 hour'`,
+    sql: `SELECT count(*) FROM payouts WHERE ${PAYOUT_IS_STUCK}`,
   },
   {
     name: 'unacknowledged_emergencies',

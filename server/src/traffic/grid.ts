@@ -1,6 +1,5 @@
-import type { Point, RouteLine, Spot } from '@pannier/domain';
+import { METRES_PER_DEGREE, type Point, type RouteLine, type Spot } from '@pannier/domain';
 
-const METRES_PER_DEGREE = 111_320;
 const MARK_CELL_M = 10;
 
 export const COMPASS_POINTS = 8;

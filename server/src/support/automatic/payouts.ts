@@ -1,6 +1,7 @@
 import { formatMoney } from '@pannier/domain';
 
 import type { Database } from '../../database';
+import { PAYOUT_IS_STUCK } from '../../earnings';
 import { addMessage, openTicket } from '../tickets';
 
 // After a provider's outage the rest follow on later runs, each well within its lease.
@@ -9,7 +10,7 @@ const TICKETS_PER_RUN = 500;
 const TROUBLES = [
   {
     name: 'stuck',
-    condition: `settled_at IS NULL AND requested_at < now() - interval '1 hour'`,
+    condition: PAYOUT_IS_STUCK,
     subject: 'Payout is taking too long',
     describe: (sum: string): string =>
       `The payout of ${sum} has not been confirmed after an hour. The money stays reserved while support asks the provider.`,
