@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 import { connectionConfig } from './connection';
+import { DeadLinkFinder } from './deadLinks';
 import { isLostLink } from './faults';
 import { runPrepared } from './prepared';
 
@@ -42,9 +43,11 @@ function camelCase(column: string): string {
   return (camelCased[column] ??= column.replace(/_(\w)/g, (_, next: string) => next.toUpperCase()));
 }
 
-function sqlOver(client: pg.Pool | pg.PoolClient): Sql {
+type Send = (text: string, values?: unknown[]) => Promise<pg.QueryArrayResult>;
+
+function sqlOver(send: Send): Sql {
   async function rows<Row>(text: string, values?: unknown[]): Promise<Row[]> {
-    const result = await runPrepared(client, text, values);
+    const result = await send(text, values);
     const names = result.fields.map((field) => camelCase(field.name));
     return result.rows.map((cells) => {
       const row: Record<string, unknown> = {};
@@ -60,43 +63,52 @@ function sqlOver(client: pg.Pool | pg.PoolClient): Sql {
       if (row === undefined) throw new Error(`No row came from: ${text}`);
       return row;
     },
-    run: async (text, values) => (await runPrepared(client, text, values)).rowCount ?? 0,
+    run: async (text, values) => (await send(text, values)).rowCount ?? 0,
   };
 }
 
 export function openDatabase(url: string, poolSize: number): Database {
+  const config = connectionConfig(url);
+  const deadLinks = new DeadLinkFinder(config);
+  // A broken connection fails its own query and leaves the pool; unheard, it would end the process.
+  const ignore = (): void => undefined;
   const pool = new pg.Pool({
-    ...connectionConfig(url),
+    ...config,
     max: poolSize,
     types,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     lock_timeout: LOCK_TIMEOUT_MS,
     query_timeout: STATEMENT_TIMEOUT_MS + 1000,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_MS,
-  });
-  // A broken connection fails its own query and leaves the pool; unheard, it would end the process.
-  const ignore = (): void => undefined;
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+    onConnect: (client) => deadLinks.add(client.on('error', ignore) as pg.Client),
+  }).on('error', ignore);
+
+  /** `undo` is sent after a failure. A connection that has none, or fails that too, is replaced. */
+  async function onOneConnection<T>(work: (send: Send) => Promise<T>, undo?: string): Promise<T> {
+    const client = await pool.connect();
+    const send: Send = (text, values) => deadLinks.watch(client, runPrepared(client, text, values));
+    let broken = false;
+    try {
+      return await work(send);
+    } catch (error) {
+      if (!undo || isLostLink(error as Error)) broken = true;
+      else await send(undo).catch(() => (broken = true));
+      throw error;
+    } finally {
+      client.release(broken);
+    }
+  }
 
   return {
-    ...sqlOver(pool),
-    async transaction(work) {
-      const client = await pool.connect();
-      let broken = false;
-      try {
-        await client.query('BEGIN');
-        const result = await work(sqlOver(client));
-        await client.query('COMMIT');
+    ...sqlOver((text, values) => onOneConnection((send) => send(text, values))),
+    transaction: (work) =>
+      onOneConnection(async (send) => {
+        await send('BEGIN');
+        const result = await work(sqlOver(send));
+        await send('COMMIT');
         return result;
-      } catch (error) {
-        broken = isLostLink(error as Error);
-        if (!broken) await client.query('ROLLBACK').catch(() => (broken = true));
-        throw error;
-      } finally {
-        client.release(broken);
-      }
-    },
+      }, 'ROLLBACK'),
     backlog: () => pool.waitingCount,
-    close: () => pool.end(),
+    close: () => pool.end().finally(() => deadLinks.stop()),
   };
 }

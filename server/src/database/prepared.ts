@@ -10,7 +10,7 @@ let namesGiven = 0;
 
 /** Most statements take longer to plan than to run, so each connection prepares them once. */
 export async function runPrepared(
-  client: pg.Pool | pg.PoolClient,
+  client: pg.PoolClient,
   text: string,
   values?: unknown[],
 ): Promise<pg.QueryArrayResult> {

@@ -5,7 +5,8 @@ import pg from 'pg';
 import { connectionConfig } from '../database';
 import type { Logger } from '../logging';
 
-const PROBE_EVERY_MS = 5000;
+const PROBE_EVERY_MS = 1000;
+const PROBE_TIMEOUT_MS = 4000;
 const RECONNECT_AFTER_MS = 500;
 
 export interface ListenOptions {
@@ -26,7 +27,7 @@ export async function listen(options: ListenOptions): Promise<() => Promise<void
     const thisLink = (lost = new AbortController());
     const client = new pg.Client({
       ...connectionConfig(options.url),
-      query_timeout: PROBE_EVERY_MS,
+      query_timeout: PROBE_TIMEOUT_MS,
     });
     client.on('error', (error) => thisLink.abort(error));
     client.on('notification', ({ channel, payload }) => options.onNotice(channel, payload ?? ''));

@@ -1,4 +1,4 @@
-import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 
 import { startSession } from '../../../server/src/auth/sessions';
 import { openDatabase } from '../../../server/src/database';
@@ -9,8 +9,8 @@ const world = await createWorld();
 const link = await openDatabaseLink(world.databaseUrl);
 afterAll(() => world.close().finally(link.close));
 
-function openPool(url: string) {
-  const db = openDatabase(url, 1);
+function openPool(url: string, size = 1) {
+  const db = openDatabase(url, size);
   onTestFinished(db.close);
   return db;
 }
@@ -28,18 +28,18 @@ test('a server that is cut off answers 503, signs nobody out and comes back', as
   await expect.poll(async () => (await clientOf(server, token).get('/me')).status).toBe(200);
 });
 
-test('a transaction on a silent link ends after one timeout', async () => {
+test('connections that died silently are all replaced, and a slow statement is left to finish', async () => {
   const ownLink = await openDatabaseLink(world.databaseUrl);
+  const db = openPool(ownLink.url, 5);
   onTestFinished(ownLink.close);
-  onTestFinished(() => void vi.useRealTimers());
-  const stalled = openPool(ownLink.url).transaction(async (tx) => {
-    ownLink.cut('silence');
-    vi.useFakeTimers({ toFake: ['setTimeout'] });
-    const query = tx.run('SELECT');
-    vi.advanceTimersByTime(20_000);
-    await query;
-  });
-  await expect(stalled).rejects.toThrow('timeout');
+  const useAll = () => Promise.all([1, 2, 3, 4, 5].map(() => db.run('SELECT')));
+  await useAll();
+  const slow = world.db.run('SELECT pg_sleep(1.6)');
+  ownLink.cut('silence');
+  ownLink.mend();
+  await expect(db.transaction((tx) => tx.run('SELECT'))).rejects.toThrow('is dead');
+  expect(await useAll()).toEqual([1, 1, 1, 1, 1]);
+  expect(await slow).toBe(1);
 });
 
 test('a stalled dispatcher makes a step give up its connection, and holds up no alert', async () => {
@@ -57,12 +57,10 @@ test('a stalled dispatcher makes a step give up its connection, and holds up no 
 
 test('a sign-in that meets a deletion ends in no deadlock and no session', async () => {
   const rider = await world.rider();
-  const waiting = `SELECT FROM pg_stat_activity
-                    WHERE datname = current_database() AND wait_event_type = 'Lock'`;
   const [deletion] = await world.db.transaction(async (signIn) => {
     await signIn.run('SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE', [rider.id]);
     const request = rider.post('/deletion');
-    await expect.poll(() => world.db.run(waiting)).toBeGreaterThan(0);
+    await expect.poll(world.lockWaits).toBeGreaterThan(0);
     await startSession(signIn, rider.id);
     return [request];
   });

@@ -84,6 +84,10 @@ export async function createWorld(options: ServerOptions & { zone?: object } = {
     /** Makes waiting jobs of this kind (a LIKE pattern) due now, in place of a wait. */
     hurryJobs: (kind = '%') =>
       db.run('UPDATE jobs SET run_at = now(), revision = revision + 1 WHERE kind LIKE $1', [kind]),
+    /** How many statements are waiting for a lock. */
+    lockWaits: () =>
+      db.run(`SELECT FROM pg_stat_activity
+               WHERE datname = current_database() AND wait_event_type = 'Lock'`),
     /** Another server on the same database and gateways. */
     async addServer(more: ServerOptions = {}) {
       const gateways = { ...server.gateways, ...more.gateways };

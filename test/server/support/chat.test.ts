@@ -111,9 +111,7 @@ describe('a thread', () => {
       const slow = { clientId: randomUUID(), text: 'slow' };
       await writeInThread(tx, { role: 'agent', accountId: agent.id }, ticket.id, slow);
       overtaker = say(rider, ticket, 'fast');
-      const waiters = `SELECT FROM pg_stat_activity
-                        WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-      await expect.poll(() => world.db.run(waiters)).toBeGreaterThan(0);
+      await expect.poll(world.lockWaits).toBeGreaterThan(0);
       expect(await after(1)).toEqual([]);
     });
     await overtaker;
