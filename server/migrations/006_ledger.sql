@@ -75,7 +75,15 @@ CREATE TRIGGER admit_only_tips_and_bonuses BEFORE INSERT ON transactions
 
 CREATE FUNCTION check_platform_credit() RETURNS trigger
   LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  locks CONSTANT integer := coalesce(nullif(current_setting('pannier.credit_locks', true), ''), '0');
 BEGIN
+  -- A repeat waits here for its original to commit. Two copies of a bonus for a whole fleet meet at
+  -- their first rows, and a lock for every row would fill PostgreSQL's lock table.
+  IF locks < 32 THEN
+    PERFORM pg_advisory_xact_lock(hashtextextended('credit ' || NEW.platform_ref, 0)),
+            set_config('pannier.credit_locks', (locks + 1)::text, true);
+  END IF;
   -- An exact repeat is skipped. The same reference on other money breaks the unique constraint.
   IF EXISTS (
     SELECT FROM transactions

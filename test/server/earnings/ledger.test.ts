@@ -35,10 +35,24 @@ describe('tips and bonuses', () => {
   test('count once however often the platform repeats them', async () => {
     const rider = await world.riderWith(0);
     const tip = (amount) => world.credit(rider.id, 'tip', amount, { ref: 'tip-1' });
-    await Promise.allSettled([tip(200), tip(200), tip(200)]);
+    expect((await Promise.all([tip(200), tip(200), tip(200)])).sort()).toEqual([0, 0, 1]);
     expect(await tip(200)).toBe(0);
     await expect(tip(300)).rejects.toThrow(/platform_ref/);
     expect((await rider.earnings()).availableBalance).toBe(200);
+  });
+
+  test('count once, with no error, when repeated before the first has committed', async () => {
+    const rider = await world.riderWith(0);
+    const many = `INSERT INTO transactions (platform_ref, rider_id, type, amount, at)
+                  SELECT 'many-' || nth, $1, 'bonus', 1, '2020-01-01Z' FROM generate_series(1, 100) nth`;
+    const [repeat] = await world.db.transaction(async (first) => {
+      await first.run(many, [rider.id]);
+      const second = world.db.run(many, [rider.id]);
+      await expect.poll(world.lockWaits).toBeGreaterThan(0);
+      return [second];
+    });
+    expect(await repeat).toBe(0);
+    expect((await rider.earnings()).availableBalance).toBe(100);
   });
 
   test('are refused when negative, or when the tip is for the delivery of another rider', async () => {
