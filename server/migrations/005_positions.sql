@@ -7,7 +7,9 @@ CREATE TABLE rider_positions (
   speed real,
   at timestamptz,
   -- When any ping last arrived, usable or not.
-  heard_at timestamptz NOT NULL DEFAULT now()
+  heard_at timestamptz NOT NULL DEFAULT now(),
+  -- The latest date of a fix that arrived before its date. Up to here, any fix may be a repeat of one.
+  ahead_until timestamptz
 ) WITH (fillfactor = 50);
 
 -- Every fix, in one partition per UTC day. A foreign key would make dropping a day lock `riders`.
@@ -62,7 +64,7 @@ CREATE FUNCTION is_repeated_ping(rider uuid, sent_at timestamptz) RETURNS boolea
 BEGIN
   RETURN sent_at IN (
     SELECT at FROM location_pings
-     WHERE rider_id = rider AND corrected_at BETWEEN now() - interval '1 hour' AND now()
+     WHERE rider_id = rider AND corrected_at BETWEEN now() - interval '1 day' AND now()
      ORDER BY corrected_at DESC LIMIT 600
   );
 END $$;

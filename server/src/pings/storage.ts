@@ -37,17 +37,21 @@ function toRow(rider: string, ping: Ping): object {
 // their locks in one sequence, and cannot deadlock. JSON, unlike an array, hides a batch's size
 // from the planner, which then keeps one plan.
 const STORE_PINGS = `
-  WITH stored AS (
-    INSERT INTO location_pings
-      (rider_id, corrected_at, at, lat, lng, heading, speed, accuracy, usable)
-    SELECT rider, least(to_timestamp(claimed), now()), to_timestamp(sent),
+  WITH fixes AS (
+    SELECT rider AS rider_id, to_timestamp(claimed) AS claimed, to_timestamp(sent) AS sent,
            lat, lng, heading, speed, accuracy, usable
       FROM json_to_recordset($1) AS fix (
              rider uuid, sent float8, claimed float8, lat float8, lng float8,
              heading real, speed real, accuracy real, usable boolean)
-     WHERE CASE WHEN to_timestamp(claimed) > now()
-                THEN NOT is_repeated_ping(rider, to_timestamp(sent))
-                ELSE utc_day(to_timestamp(claimed)) IN (SELECT day FROM ping_days WHERE open) END
+  ), stored AS (
+    INSERT INTO location_pings
+      (rider_id, corrected_at, at, lat, lng, heading, speed, accuracy, usable)
+    SELECT rider_id, least(claimed, now()), sent, lat, lng, heading, speed, accuracy, usable
+      FROM fixes
+     WHERE (claimed > now() OR utc_day(claimed) IN (SELECT day FROM ping_days WHERE open))
+       AND CASE WHEN claimed > now() OR claimed <= (
+                       SELECT ahead_until FROM rider_positions WHERE rider_id = fixes.rider_id)
+                THEN NOT is_repeated_ping(rider_id, sent) ELSE true END
      ORDER BY 1, 2, 3
         ON CONFLICT DO NOTHING
     RETURNING *
@@ -55,13 +59,14 @@ const STORE_PINGS = `
     SELECT DISTINCT ON (rider_id) * FROM stored WHERE usable
      ORDER BY rider_id, corrected_at DESC, at DESC
   ), placed AS (
-    INSERT INTO rider_positions AS known (rider_id, lat, lng, heading, speed, at)
-    SELECT rider_id, lat, lng, heading, speed, corrected_at
-      FROM (SELECT json_array_elements_text($2)::uuid) AS heard (rider_id)
+    INSERT INTO rider_positions AS known (rider_id, lat, lng, heading, speed, at, ahead_until)
+    SELECT rider_id, lat, lng, heading, speed, corrected_at, ahead_until
+      FROM (SELECT rider_id, max(claimed) FILTER (WHERE claimed > now()) AS ahead_until
+              FROM fixes GROUP BY rider_id) heard
       FULL JOIN newest USING (rider_id)
      ORDER BY rider_id
         ON CONFLICT (rider_id) DO UPDATE
-       SET heard_at = now(),
+       SET heard_at = now(), ahead_until = greatest(known.ahead_until, excluded.ahead_until),
            (lat, lng, heading, speed, at) = (
              VALUES (known.lat, known.lng, known.heading, known.speed, known.at),
                     (excluded.lat, excluded.lng, excluded.heading, excluded.speed, excluded.at)
@@ -86,11 +91,10 @@ const STORE_PINGS = `
 
 /** Stores many riders' pings in one statement, and names the riders who have a newer position. */
 export async function storePings(sql: Sql, batches: RiderPings[]): Promise<string[]> {
-  const rows = batches.flatMap(({ riderId, pings }) => pings.map((ping) => toRow(riderId, ping)));
-  const riderIds = [...new Set(batches.map((batch) => batch.riderId))];
-  const { moved } = await sql.one<{ moved: string[] }>(STORE_PINGS, [
-    JSON.stringify(rows),
-    JSON.stringify(riderIds),
-  ]);
+  // A request with no fix still shows that the phone is there.
+  const rows = batches.flatMap(({ riderId, pings }) =>
+    pings.length > 0 ? pings.map((ping) => toRow(riderId, ping)) : { rider: riderId },
+  );
+  const { moved } = await sql.one<{ moved: string[] }>(STORE_PINGS, [JSON.stringify(rows)]);
   return moved;
 }

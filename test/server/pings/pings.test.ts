@@ -79,6 +79,26 @@ describe('POST /pings', () => {
     expect(await rider.trail()).toHaveLength(3);
   });
 
+  test('a fix from the future does not count again when resent after its date', async () => {
+    const rider = await pinger();
+    const resend = await world.db.transaction(async (tx) => {
+      // The database's clock stands still in a transaction, so this fix is surely ahead of it.
+      const { at } = await tx.one<any>(`SELECT now() + interval '5 ms' AS at`);
+      const batch = [{ riderId: rider.id, pings: [fix({ at })] }];
+      expect(await storePings(tx, batch)).toEqual([rider.id]);
+      await tx.run('SELECT pg_sleep_until($1)', [at]);
+      return batch;
+    });
+    expect(await storePings(world.db, resend)).toEqual([]);
+    expect(await rider.trail()).toHaveLength(1);
+  });
+
+  test('a request with no fix counts as a sign of life', async () => {
+    const rider = await pinger();
+    expect(await rider.send()).toBe(200);
+    expect(await rider.position()).toMatchObject({ lat: null, heardAt: expect.any(String) });
+  });
+
   test("no odd value fails its batch or another rider's", async () => {
     const [odd, steady] = [await pinger(), await pinger()];
     const anyNumber = fc.option(fc.double({ noNaN: true, noDefaultInfinity: true }));
