@@ -1,3 +1,6 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
+
 import type { ErrorReply } from '@pannier/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
@@ -55,4 +58,24 @@ export function sendError(error: Error, request: FastifyRequest, reply: FastifyR
   }
   if (answer.details.retryAfterS) reply.header('retry-after', answer.details.retryAfterS);
   reply.code(answer.statusCode).type('application/json').send(answer.body);
+}
+
+const UNREADABLE: Partial<Record<string, ApiError>> = {
+  ERR_HTTP_REQUEST_TIMEOUT: new ApiError(408, 'too_slow', 'This took too long to send. Try again.'),
+  HPE_HEADER_OVERFLOW: new ApiError(431, 'too_large', 'The address or a header is too long.'),
+};
+const NOT_HTTP = new ApiError(400, 'invalid_request', 'This request could not be read.');
+
+/** For what Node's parser refuses, before Fastify has a request to reply to. */
+export function refuseUnreadable(error: NodeJS.ErrnoException, socket: Socket): void {
+  const { statusCode, body } = UNREADABLE[error.code ?? ''] ?? NOT_HTTP;
+  const text = JSON.stringify(body);
+  const head = [
+    `HTTP/1.1 ${statusCode} ${STATUS_CODES[statusCode]}`,
+    'connection: close',
+    'content-type: application/json',
+    `content-length: ${text.length}`,
+  ];
+  if (socket.writable) socket.write([...head, '', text].join('\r\n'));
+  socket.destroy();
 }

@@ -16,7 +16,7 @@ import * as z from 'zod';
 
 import type { Logger } from '../logging';
 import type { Transport } from '../settings';
-import { notFound, sendError } from './errors';
+import { notFound, refuseUnreadable, sendError } from './errors';
 
 export type App = FastifyInstance<
   RawServerDefault,
@@ -49,6 +49,7 @@ export function createHttpServer(transport: Transport, log: Logger): App {
     requestTimeout: REQUEST_TIMEOUT_MS,
     // Requests on open connections are finished during shutdown, not refused in another shape.
     return503OnClosing: false,
+    clientErrorHandler: refuseUnreadable,
     frameworkErrors: (_error, request, reply) => sendError(notFound(), request, reply),
   };
   const app = Fastify(options).withTypeProvider<ZodTypeProvider>();

@@ -1,7 +1,7 @@
 import websocket from '@fastify/websocket';
 import { SOCKET_PATH } from '@pannier/domain';
 
-import type { App } from '../http';
+import { ApiError, type App } from '../http';
 import { serveConnection } from './connection';
 import type { Audience } from './hub';
 
@@ -22,15 +22,17 @@ export async function registerRealtime(app: App): Promise<void> {
     },
   });
 
-  app.get(
-    SOCKET_PATH,
-    {
-      websocket: true,
-      config: { access: 'public', rateLimit: { max: CONNECTIONS_PER_ADDRESS_MINUTE } },
-      schema: { hide: true },
+  app.route({
+    method: 'GET',
+    url: SOCKET_PATH,
+    config: { access: 'public', rateLimit: { max: CONNECTIONS_PER_ADDRESS_MINUTE } },
+    schema: { hide: true },
+    wsHandler: (socket) => serveConnection(socket, sockets, log),
+    handler() {
+      const advice = 'This is a WebSocket. A proxy in between must pass on the Upgrade header.';
+      throw new ApiError(400, 'invalid_request', advice);
     },
-    (socket) => serveConnection(socket, sockets, log),
-  );
+  });
 
   bus.onGap(() => {
     for (const audience of AUDIENCES) {

@@ -10,6 +10,11 @@ const { stranger } = world;
 
 const JSON_TYPE = { 'content-type': 'application/json' };
 
+async function overTheWire(path: string) {
+  const reply = await fetch(world.server.url + path);
+  return { status: reply.status, body: await reply.json() };
+}
+
 describe('every refusal has one shape', async () => {
   const rider = await world.rider();
   const deeplyNested = '['.repeat(50_000) + ']'.repeat(50_000);
@@ -24,6 +29,8 @@ describe('every refusal has one shape', async () => {
     ['deep nesting', () => rider.put('/me/status', deeplyNested, JSON_TYPE), 400],
     ['NUL', () => stranger.post('/auth/login', { identifier: 'a\0@b', password: 'x' }), 400],
     ['a large body', () => rider.put('/me/status', { status: 'x'.repeat(300_000) }), 413],
+    ['a huge address', () => overTheWire(`/t/${'x'.repeat(17_000)}`), 431],
+    ['a socket with no upgrade', () => stranger.get('/ws'), 400],
     ['XML', () => rider.put('/me/status', '<a/>', { 'content-type': 'text/xml' }), 415],
   ])('%s', async (_name, request, status) => {
     expect(await request()).toMatchObject({
