@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import type { Role } from '@pannier/domain';
 
-import { batched, type Sql } from '../database';
+import { batchedLookup, type Sql } from '../database';
 import { fingerprint } from '../hashing';
 
 export interface Session {
@@ -30,7 +30,7 @@ export async function startSession(tx: Sql, accountId: string): Promise<string> 
 
 /** Looks tokens up in batches and caches none, so a revoked one stops working at once. */
 export function createSessionFinder(sql: Sql): SessionFinder {
-  const lookUp = batched(async (tokenHashes: string[]) => {
+  const lookUp = batchedLookup('tokenHash', async (tokenHashes) => {
     const rows = await sql.rows<Session & { tokenHash: string; stale: boolean }>(
       `SELECT token_hash, account_id, role, last_used_at < now() - interval '1 hour' AS stale
          FROM sessions JOIN accounts ON accounts.id = account_id
@@ -40,13 +40,9 @@ export function createSessionFinder(sql: Sql): SessionFinder {
     );
     const stale = rows.filter((row) => row.stale).map((row) => row.tokenHash);
     if (stale.length > 0) await markUsed(sql, stale);
-    return new Map(rows.map(({ tokenHash, accountId, role }) => [tokenHash, { accountId, role }]));
+    return rows;
   });
-
-  return async (token) => {
-    const tokenHash = fingerprint(token);
-    return (await lookUp(tokenHash)).get(tokenHash);
-  };
+  return (token) => lookUp(fingerprint(token));
 }
 
 async function markUsed(sql: Sql, tokenHashes: string[]): Promise<void> {

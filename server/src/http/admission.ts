@@ -5,15 +5,14 @@ import type { App } from './server';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    /** The handler shares one statement with many others, so it waits behind no costlier request. */
-    batched?: boolean;
+    /** For handlers that share their statements, which wait behind no costlier request. */
+    line?: 'reads' | 'pings';
   }
 }
 
 // Node takes one new connection, and one step of a transaction, in each turn of its event loop.
 // Short turns are therefore what lets an emergency through a crowd.
-const STARTS_PER_TURN = 4;
-const BATCHED_STARTS_PER_TURN = 128;
+const STARTS_PER_TURN = { usual: 4, reads: 32, pings: 128 };
 const SHARE_WHILE_CLIENTS_CONNECT = 1 / 4;
 /** A line pauses while the database is this many of its turns behind. */
 const BACKLOG_IN_TURNS = 3;
@@ -60,12 +59,15 @@ function openLine({ db, server }: App, perTurn: number): (start: Waiting['start'
  * `rateLimit: false` never waits.
  */
 export function registerAdmission(app: App): void {
-  const usualLine = openLine(app, STARTS_PER_TURN);
-  const quickLine = openLine(app, BATCHED_STARTS_PER_TURN);
+  const lines = {
+    usual: openLine(app, STARTS_PER_TURN.usual),
+    reads: openLine(app, STARTS_PER_TURN.reads),
+    pings: openLine(app, STARTS_PER_TURN.pings),
+  };
   app.addHook('preHandler', (request, _reply, start) => {
-    const { rateLimit, batched } = request.routeOptions.config;
+    const { rateLimit, line = 'usual' } = request.routeOptions.config;
     // A client without its socket polls, so holding sockets back would only add to the load.
     if (request.ws || rateLimit === false) return start();
-    (batched ? quickLine : usualLine)(start);
+    lines[line](start);
   });
 }

@@ -71,7 +71,7 @@ export function registerMetrics(app: App): void {
     );
   }
   addGauge('routing_up', '1 while routing works', () => Number(app.directions.status() === 'up'));
-  addGauge('connected_riders', 'Riders with a socket', () => app.sockets.connected('rider').length);
+  addGauge('connected_riders', 'Riders with a socket', () => app.sockets.count('rider'));
   addGauge('database_backlog', 'Statements waiting for a connection', app.db.backlog);
 
   const requestSeconds = new Histogram({

@@ -1,35 +1,48 @@
 import { type Order, type Point, rankOrders } from '@pannier/domain';
 
-import type { Sql } from '../database';
+import { batched, type Sql } from '../database';
 import { RIDER_POSITION, riderView, seenFrom } from './riderView';
 import { ORDER_COLUMNS, type OrderRow } from './rows';
 
 type PlacedOrder = OrderRow & { riderPosition: Point | null };
 
-const FOR_RIDER = `SELECT ${ORDER_COLUMNS}, ${RIDER_POSITION}
-                     FROM orders LEFT JOIN rider_positions ON rider_positions.rider_id = $1`;
-
 function placedView(row: PlacedOrder): Order {
   return seenFrom(row.riderPosition, riderView(row));
 }
 
-/** The rider's active orders and live offers, best first. */
-export async function listOrders(sql: Sql, riderId: string): Promise<Order[]> {
-  const rows = await sql.rows<PlacedOrder>(
-    `${FOR_RIDER}
-      WHERE orders.id IN (
-        SELECT id FROM orders WHERE rider_id = $1 AND ended_at IS NULL AND state <> 'offered'
-        UNION ALL
-        SELECT order_id FROM live_offers WHERE rider_id = $1
-      )`,
-    [riderId],
-  );
-  return rows[0] ? rankOrders(rows.map(placedView), Date.parse(rows[0].readAt)) : [];
+/** Lists a rider's active orders and live offers, best first. After an outage a whole fleet asks. */
+export function createOrderLister(sql: Sql): (riderId: string) => Promise<Order[]> {
+  const read = batched(async (riderIds: string[]) => {
+    const lists = new Map<string, PlacedOrder[]>(riderIds.map((id) => [id, []]));
+    const rows = await sql.rows<PlacedOrder & { asking: string }>(
+      `SELECT asking, ${ORDER_COLUMNS}, ${RIDER_POSITION}
+         FROM unnest($1::uuid[]) asking
+         LEFT JOIN rider_positions ON rider_positions.rider_id = asking
+         JOIN orders ON orders.id = ANY (ARRAY(
+           SELECT id FROM orders WHERE rider_id = asking AND ended_at IS NULL AND state <> 'offered'
+           UNION ALL
+           SELECT order_id FROM live_offers WHERE rider_id = asking
+         ))`,
+      [[...lists.keys()]],
+    );
+    for (const row of rows) lists.get(row.asking)?.push(row);
+    return lists;
+  });
+  return async (riderId) => {
+    const rows = (await read(riderId)).get(riderId);
+    return rows?.[0] ? rankOrders(rows.map(placedView), Date.parse(rows[0].readAt)) : [];
+  };
 }
 
 /** The order as this rider sees it. The caller has checked that they may. */
 export async function showOrder(sql: Sql, riderId: string, orderId: string): Promise<Order> {
-  return placedView(await sql.one(`${FOR_RIDER} WHERE orders.id = $2`, [riderId, orderId]));
+  const row = await sql.one<PlacedOrder>(
+    `SELECT ${ORDER_COLUMNS}, ${RIDER_POSITION}
+       FROM orders LEFT JOIN rider_positions ON rider_positions.rider_id = $1
+      WHERE orders.id = $2`,
+    [riderId, orderId],
+  );
+  return placedView(row);
 }
 
 export function belongsTo(riderId: string, order: OrderRow): boolean {

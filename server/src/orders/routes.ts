@@ -17,7 +17,7 @@ import { type ApiError, type App, idempotencyKey, idParamsSchema, writeOnce } fr
 import { photoUploadShape, reencodePhoto } from '../photos';
 import { acceptOffer, checkMaySee, declineOffer } from './offers';
 import { submitProof } from './proof';
-import { listOrders, showOrder } from './queries';
+import { createOrderLister, showOrder } from './queries';
 import { reportRefusedWork } from './refusedWork';
 import { takeStep } from './steps';
 
@@ -43,16 +43,18 @@ function changeOrder(
 }
 
 export function registerOrderRoutes(app: App): void {
+  const listOrders = createOrderLister(app.db);
+
   app.get(
     '/orders',
     {
-      config,
+      config: { ...config, line: 'reads' },
       schema: {
         summary: 'Active orders and live offers, best first',
         response: { 200: orderListSchema },
       },
     },
-    async (request) => ({ orders: await listOrders(app.db, caller(request).accountId) }),
+    async (request) => ({ orders: await listOrders(caller(request).accountId) }),
   );
 
   app.get(

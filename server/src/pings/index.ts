@@ -43,7 +43,7 @@ export function registerPings(app: App): void {
   app.post(
     '/pings',
     {
-      config: { access: 'rider', batched: true },
+      config: { access: 'rider', line: 'pings' },
       // A city sends 50 million a day. The metrics count them.
       logLevel: 'warn',
       schema: {

@@ -1,8 +1,9 @@
 import { idSchema } from '@pannier/domain';
 
-import { batched, isPassingFault, type Sql } from '../database';
+import { isPassingFault, type Sql } from '../database';
 import type { Logger } from '../logging';
 import { listen } from './listener';
+import { openWorklist } from './worklist';
 
 const PREFIX = 'pannier_';
 // 200 ids stay under NOTIFY's limit of 8,000 bytes.
@@ -30,10 +31,10 @@ export class Bus {
     private readonly log: Logger,
   ) {}
 
-  /** Subscribe before `start`. Ids that arrive while the handler runs come in its next call. */
-  on(channel: string, handler: (ids: string[]) => Promise<void> | void): void {
+  /** Subscribe before `start`. Ids that arrive while the handler runs come in its next calls. */
+  on(channel: string, handler: (ids: string[]) => unknown): void {
     const earlier = this.receivers.get(PREFIX + channel) ?? [];
-    this.receivers.set(PREFIX + channel, [...earlier, this.inBatches(channel, handler)]);
+    this.receivers.set(PREFIX + channel, [...earlier, this.inRounds(channel, handler)]);
   }
 
   /** Called once notices flow again after some may have been missed. */
@@ -45,7 +46,7 @@ export class Bus {
   publish(channel: string, id: string): void {
     const send =
       this.senders.get(channel) ??
-      this.inBatches(
+      this.inRounds(
         channel,
         (ids) => this.sql.run('SELECT pg_notify($1, $2)', [PREFIX + channel, ids.join(',')]),
         GATHER_MS,
@@ -72,20 +73,19 @@ export class Bus {
     await this.stopListening?.();
   }
 
-  private inBatches(channel: string, work: (ids: string[]) => unknown, restMs = 0): Announce {
-    const add = batched(
-      async (ids: string[]) => {
+  private inRounds(channel: string, work: (ids: string[]) => unknown, gatherMs = 0): Announce {
+    const add = openWorklist(
+      async (ids) => {
         try {
-          if (!this.stopped) await work([...new Set(ids)]);
+          if (!this.stopped) await work(ids);
         } catch (err) {
           if (this.stopped) return;
           this.log.error({ err, channel }, 'bus work failed');
           if (isPassingFault(err as Error)) setTimeout(() => ids.map(add), RETRY_AFTER_MS).unref();
         }
       },
-      IDS_PER_NOTICE,
-      restMs,
+      { most: IDS_PER_NOTICE, gatherMs },
     );
-    return (id) => void add(id);
+    return add;
   }
 }

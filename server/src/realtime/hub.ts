@@ -58,6 +58,10 @@ export class SocketHub {
     return this.open[audience].has(id);
   }
 
+  count(audience: Audience): number {
+    return this.open[audience].size;
+  }
+
   connected(audience: Audience): string[] {
     return [...this.open[audience].keys()];
   }

@@ -1,3 +1,4 @@
 export * from './bus';
 export * from './hub';
 export * from './route';
+export * from './worklist';

@@ -1,17 +1,23 @@
 import { deviceSchema, DONE, doneSchema, dutySchema, riderSchema } from '@pannier/domain';
 
 import { caller } from '../auth';
+import { batchedLookup } from '../database';
 import { ApiError, type App, callOnce, writeOnce } from '../http';
 import { setDuty } from './duty';
-import { readRider } from './queries';
+import { readRider, readRiders } from './queries';
 
 const config = { access: 'rider' } as const;
 
 export function registerRiderRoutes(app: App): void {
+  const findRider = batchedLookup('id', (riderIds) => readRiders(app.db, riderIds));
+
   app.get(
     '/me',
-    { config, schema: { summary: 'The signed-in rider', response: { 200: riderSchema } } },
-    (request) => readRider(app.db, caller(request).accountId),
+    {
+      config: { ...config, line: 'reads' },
+      schema: { summary: 'The signed-in rider', response: { 200: riderSchema } },
+    },
+    (request) => findRider(caller(request).accountId),
   );
 
   app.put(

@@ -1,10 +1,10 @@
 import { FRESH_POSITION_S } from '@pannier/domain';
 
 import type { App } from '../http';
+import { openWorklist } from '../realtime';
 
 const CLOSE_BY_S = 180;
-// However fast pings come, a rider's ETA is worked out once in this time.
-const GATHER_MS = 1000;
+const PACE = { most: 100, gatherMs: 500 };
 
 async function noticeIfDueSoon(
   { db, directions }: App,
@@ -36,20 +36,19 @@ export async function judgeApproaches(app: App, riderIds: string[]): Promise<voi
 
 /** Judges the riders whose pings this server took. One that is missed is judged at their next. */
 export function watchApproaches(app: App): void {
-  const moved = new Set<string>();
+  let stopped = false;
   let judging: Promise<void> | undefined;
+  const judge = openWorklist(async (riderIds) => {
+    if (stopped) return;
+    judging = judgeApproaches(app, riderIds).catch((err) =>
+      app.log.warn({ err }, 'approaches were not judged'),
+    );
+    await judging;
+  }, PACE);
 
-  app.pings.on('moved', (riderIds) => riderIds.forEach((id) => moved.add(id)));
-  const timer = setInterval(() => {
-    if (judging || moved.size === 0) return;
-    judging = judgeApproaches(app, [...moved])
-      .catch((err) => app.log.warn({ err }, 'approaches were not judged'))
-      .finally(() => (judging = undefined));
-    moved.clear();
-  }, GATHER_MS).unref();
-
+  app.pings.on('moved', (riderIds) => riderIds.forEach(judge));
   app.addHook('onClose', async () => {
-    clearInterval(timer);
+    stopped = true;
     await judging;
   });
 }

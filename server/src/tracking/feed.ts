@@ -1,19 +1,22 @@
-import { batched } from '../database';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { batchedLookup } from '../database';
 import type { App } from '../http';
 import { progressView } from './customerView';
-import { lookUpLinks } from './links';
+import { createLinkFinder } from './links';
 import { readWhereabouts } from './rows';
 
+// Enough for 10,000 customers on one server. In a flood of pings, markers skip to their newest
+// position and leave the server's time to storing.
+const MS_PER_MARKER = 1;
+
 function admitCustomers({ sockets, db }: App): void {
-  const workingLinks = batched(async (tokens: string[]) => {
-    const links = (await lookUpLinks(db, tokens)).filter((link) => link.works);
-    return new Map(links.map((link) => [link.token, link.id]));
-  });
+  const findLink = createLinkFinder(db);
   sockets.admit(async ({ trackingToken: token }) => {
-    if (!token) return undefined;
-    const id = (await workingLinks(token)).get(token);
-    const stillAllowed = async (): Promise<boolean> => (await workingLinks(token)).has(token);
-    return id ? { audience: 'customer', id, stillAllowed } : undefined;
+    const link = token && (await findLink(token));
+    if (!link || !link.works) return undefined;
+    const stillAllowed = async (): Promise<boolean> => Boolean((await findLink(token))?.works);
+    return { audience: 'customer', id: link.id, stillAllowed };
   });
 }
 
@@ -30,28 +33,30 @@ function relayOrderChanges({ sockets, bus }: App): void {
 
 function relayPositions(app: App): void {
   const { sockets, bus, db, log } = app;
-  const whereaboutsOf = batched(async (orderIds: string[]) => {
-    return new Map((await readWhereabouts(db, orderIds)).map((row) => [row.id, row]));
-  });
+  const whereaboutsOf = batchedLookup('id', (orderIds) => readWhereabouts(db, orderIds));
 
   async function sendProgress(orderId: string, riderId: string): Promise<void> {
     const arrivals = await app.directions.arrivalsOf(riderId);
-    const row = (await whereaboutsOf(orderId)).get(orderId);
+    const row = await whereaboutsOf(orderId);
     if (row)
       sockets.send('customer', orderId, { type: 'position', ...progressView(row, arrivals) });
   }
 
   bus.on('position', async (riderIds) => {
-    if (sockets.connected('customer').length === 0) return;
+    if (sockets.count('customer') === 0) return;
+    const startedAt = performance.now();
     const orders = await db.rows<{ id: string; riderId: string }>(
       `SELECT id, rider_id FROM orders
         WHERE rider_id = ANY ($1) AND ended_at IS NULL AND state <> 'offered'`,
       [riderIds],
     );
+    const watched = orders.filter((order) => sockets.has('customer', order.id));
     // Not awaited: a rider who needs a new route must not hold up the other markers.
-    for (const { id, riderId } of orders.filter((order) => sockets.has('customer', order.id))) {
+    for (const { id, riderId } of watched) {
       sendProgress(id, riderId).catch((err) => log.warn({ err }, 'a position was not relayed'));
     }
+    const restMs = startedAt + watched.length * MS_PER_MARKER - performance.now();
+    if (restMs > 0) await sleep(restMs);
   });
 }
 

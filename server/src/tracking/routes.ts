@@ -1,43 +1,52 @@
 import { DONE, doneSchema, ratingSchema, roadAheadSchema, trackingSchema } from '@pannier/domain';
 
+import { batchedLookup } from '../database';
 import { type App, notFound, writeOnce } from '../http';
 import type { Arrival } from '../routing';
 import { customerView, roadView } from './customerView';
-import { followLink, linkParamsSchema as params } from './links';
+import { createLinkFinder, followLink, linkParamsSchema as params, orderBehind } from './links';
 import { rateDelivery } from './ratings';
-import { readTrackingRow, type TrackingRow } from './rows';
+import { readTrackingRows, readWhereabouts } from './rows';
 
 const config = { access: 'public' } as const;
 
 export function registerTrackingRoutes(app: App): void {
   const { db, directions } = app;
+  const findLink = createLinkFinder(db);
+  const trackingOf = batchedLookup('id', (ids) => readTrackingRows(db, ids));
+  const whereaboutsOf = batchedLookup('id', (ids) => readWhereabouts(db, ids));
 
-  async function lookAt(token: string): Promise<[TrackingRow, Arrival[]]> {
-    const { id, carrierId } = await followLink(db, token);
+  async function lookAt<Row>(
+    token: string,
+    rowOf: (orderId: string) => Promise<Row | undefined>,
+  ): Promise<[Row, Arrival[]]> {
+    const { id, carrierId } = orderBehind(await findLink(token));
     const arrivals = carrierId ? await directions.arrivalsOf(carrierId) : [];
-    return [await readTrackingRow(db, id), arrivals];
+    const row = await rowOf(id);
+    if (!row) throw notFound('order');
+    return [row, arrivals];
   }
 
   app.get(
     '/tracking/:token',
     {
-      config,
+      config: { ...config, line: 'reads' },
       schema: { summary: 'An order, for its customer', params, response: { 200: trackingSchema } },
     },
-    async (request) => customerView(...(await lookAt(request.params.token))),
+    async (request) => customerView(...(await lookAt(request.params.token, trackingOf))),
   );
 
   app.get(
     '/tracking/:token/road',
     {
-      config,
+      config: { ...config, line: 'reads' },
       schema: {
         summary: "The rider's way to the door",
         params,
         response: { 200: roadAheadSchema },
       },
     },
-    async (request) => roadView(...(await lookAt(request.params.token))),
+    async (request) => roadView(...(await lookAt(request.params.token, whereaboutsOf))),
   );
 
   app.get(

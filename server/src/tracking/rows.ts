@@ -46,8 +46,8 @@ export function readWhereabouts(sql: Sql, orderIds: string[]): Promise<Whereabou
   );
 }
 
-export function readTrackingRow(sql: Sql, orderId: string): Promise<TrackingRow> {
-  return sql.one(
+export function readTrackingRows(sql: Sql, orderIds: string[]): Promise<TrackingRow[]> {
+  return sql.rows(
     `SELECT ${ORDER_COLUMNS}, ${WHEREABOUTS_COLUMNS},
             (SELECT timezone FROM zones WHERE id = orders.zone_id),
             (SELECT json_build_object('firstName', ${RIDER_FIRST_NAME}, 'vehicle', vehicle_type)
@@ -60,7 +60,7 @@ export function readTrackingRow(sql: Sql, orderId: string): Promise<TrackingRow>
                      WHERE order_id = orders.id AND photo_id IS NOT NULL) AS has_photo,
             (SELECT json_build_object('stars', stars, 'feedback', feedback)
                FROM ratings WHERE order_id = orders.id) AS rating
-       FROM ${WHEREABOUTS_TABLES} WHERE orders.id = $1`,
-    [orderId],
+       FROM ${WHEREABOUTS_TABLES} WHERE orders.id = ANY ($1)`,
+    [orderIds],
   );
 }

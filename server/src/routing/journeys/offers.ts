@@ -12,7 +12,7 @@ import {
   type Visit,
 } from '@pannier/domain';
 
-import { batched, type Sql } from '../../database';
+import { batchedLookup, type Sql } from '../../database';
 import type { Trip } from '../engine/search';
 import type { EngineSupervisor } from '../supervisor';
 import { visitsOf } from './arrivals';
@@ -29,8 +29,8 @@ const NOTICEABLY_LATER_S = 60;
  * as the offer shows it, so that added minutes give no address away.
  */
 export function createOfferFinder(sql: Sql): (riderId: string) => Promise<PlannableOrder[]> {
-  const read = batched(async (riderIds: string[]) => {
-    const rows = await sql.rows<{ asking: string; offers: PlannableOrder[] }>(
+  const read = batchedLookup('asking', (riderIds) =>
+    sql.rows<{ asking: string; offers: PlannableOrder[] }>(
       `SELECT asking, to_json(ARRAY(
                 SELECT ${PLANNABLE_ORDER} FROM orders
                  WHERE id IN (SELECT order_id FROM live_offers WHERE rider_id = asking)
@@ -38,11 +38,10 @@ export function createOfferFinder(sql: Sql): (riderId: string) => Promise<Planna
               )) AS offers
          FROM unnest($1::uuid[]) asking`,
       [riderIds],
-    );
-    return new Map(rows.map((row) => [row.asking, row.offers]));
-  });
+    ),
+  );
   return async (riderId) =>
-    ((await read(riderId)).get(riderId) ?? []).map((offer) => {
+    ((await read(riderId))?.offers ?? []).map((offer) => {
       const door = blurPoint({ lat: offer.dropLat, lng: offer.dropLng });
       return { ...offer, dropLat: door.lat, dropLng: door.lng };
     });
