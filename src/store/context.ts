@@ -17,7 +17,7 @@ export interface Session {
   token(): Promise<string>;
   /** The server no longer takes the token. */
   expire(): Promise<void>;
-  /** The rider is having the token revoked, so a refusal of it is no news. */
+  /** The rider is having their data deleted, so a refusal of the token is no news. */
   leaving?: boolean;
   lanes: Map<string, Lane>;
   lastPingAtMs?: number;
@@ -31,5 +31,9 @@ export interface StoreContext {
   http: AxiosInstance;
   /** A step is judged only once the one before it is on disk, or has failed to get there. */
   stepInTurn: InTurn;
+  /** Keeps the revoking of an old token apart from the storing of a new one. */
+  tokenInTurn: InTurn;
   session?: Session | undefined;
+  /** The token of a rider who has signed out, in case the keychain could not store it. */
+  leftToken?: string | undefined;
 }

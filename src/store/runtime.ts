@@ -15,6 +15,7 @@ import { readPermissions } from './permissions';
 import { sweepPhotos } from './photos';
 import { restoreSession } from './session/actions';
 import { followTaps } from './session/push';
+import { keepRevoking } from './session/revoking';
 import { catchUp, startSessionWork } from './session/work';
 import { connectionChanged } from './slices/connectionSlice';
 import { onScreenChanged } from './slices/phoneSlice';
@@ -92,6 +93,11 @@ function startWork(store: AppStore, context: StoreContext): Stop {
           startSessionWork(store, services, session),
         ),
     ),
+    runWhile(
+      store,
+      (state) => state.session.status === 'signedOut',
+      () => keepRevoking(store, services),
+    ),
     followTaps(store, services),
   );
 }
@@ -104,6 +110,7 @@ export function startRuntime<Services extends PhoneServices>(
     disk: createDisk(services.storage),
     http: createHttp(services.server),
     stepInTurn: createTurns(),
+    tokenInTurn: createTurns(),
   };
   const store = createStore(context);
   let stopWork: Stop | undefined;

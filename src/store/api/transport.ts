@@ -28,6 +28,8 @@ export interface ApiRequest<Reply = unknown> {
   bulky?: boolean;
   /** One is made for each write that names none. Null sends none. */
   idempotencyKey?: string | null;
+  /** For a request made while nobody is signed in. */
+  token?: string;
 }
 
 export function createHttp({ url, http }: ServerLink): AxiosInstance {
@@ -65,7 +67,8 @@ export function callServer<Reply>(
     const { url, method = 'GET', params } = request;
     const isWrite = method !== 'GET';
     const { idempotencyKey = isWrite ? services.newId() : null } = request;
-    const authorization = session && `Bearer ${await session.token()}`;
+    const token = request.token ?? (session && (await session.token()));
+    const authorization = token && `Bearer ${token}`;
     const data = isWrite ? await bodyOf(request, services) : undefined;
 
     const askedAtMs = services.clock.nowMs();

@@ -14,6 +14,7 @@ import { noticeSchema, noticesLoaded } from '../slices/noticesSlice';
 import { entrySchema, queueLoaded } from '../slices/queueSlice';
 import { type SessionEnd, sessionEnded, sessionOpened } from '../slices/sessionSlice';
 import type { AppThunk } from '../store';
+import { revokeLeftToken } from './revoking';
 
 /** Forgets the rider on this phone, all but the unsent work and notices that they may come back to. */
 export function endSession(reason: SessionEnd | null): AppThunk<Promise<void>> {
@@ -25,9 +26,11 @@ export function endSession(reason: SessionEnd | null): AppThunk<Promise<void>> {
     dispatch(api.util.resetApiState());
     const forGood = reason === 'deleted';
     await Promise.allSettled([
-      disk.remove(diskKeys.session),
+      // With both the name and the token left, the next start would be signed in.
+      disk.remove(diskKeys.session).catch(() => services.keychain.clear()),
       disk.removeFolder(diskKeys.kept(session.riderId), forGood ? undefined : UNSENT_FOLDER),
-      services.keychain.clear(),
+      // After a sign-out by choice the token stays, until the server has revoked it.
+      reason && services.keychain.clear(),
       services.notifications.dismissAll(),
       forGood && disk.removeFolder(diskKeys.queue(session.riderId)),
       forGood && disk.remove(diskKeys.notices(session.riderId)),
@@ -81,22 +84,25 @@ export function openSession({
   token,
   accountId,
 }: Pick<SignedIn, 'token' | 'accountId'>): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { disk, services }) => {
-    await dispatch(endSession(null));
-    // In this order, a crash never leaves one rider's name beside another's token. A phone that
-    // cannot store them still signs in, or a full disk would lock the rider away from their queue.
-    await disk
-      .remove(diskKeys.session)
-      .then(() => services.keychain.write(token))
-      .then(() => disk.write(diskKeys.session, accountId))
-      .catch(ignoreFailure);
-    await dispatch(beginSession(accountId, token));
-  };
+  return (dispatch, _getState, { disk, services, tokenInTurn }) =>
+    tokenInTurn(async () => {
+      await dispatch(endSession(null));
+      // In this order, a crash never leaves one rider's name beside another's token. A phone that
+      // cannot store them still signs in, or a full disk would lock the rider away from their queue.
+      await disk
+        .remove(diskKeys.session)
+        .then(() => services.keychain.write(token))
+        .then(() => disk.write(diskKeys.session, accountId))
+        .catch(ignoreFailure);
+      await dispatch(beginSession(accountId, token));
+    });
 }
 
 // Not an endpoint, so that the token never passes through the store.
 export function verifyCode(body: Verify): AppThunk<Promise<void>> {
   return async (dispatch) => {
+    // The new token takes the old one's place in the keychain.
+    await dispatch(revokeLeftToken());
     const request = { url: '/auth/verify', method: 'POST', body, reply: signedInSchema } as const;
     await dispatch(openSession(await dispatch(callServer(request))));
   };

@@ -29,6 +29,7 @@ export function createMemoryServer(rider: Partial<Rider> = {}) {
     link: { url: 'https://pannier.test', http: router.adapter, WebSocket: socket.WebSocket },
     route: router.route,
     calls: router.calls,
+    isToken,
     /** Also revokes the token before it, as signing in on another phone does. */
     issueToken: () => (validToken = randomUUID()),
     ...serveOrders(router, socket.emit),
