@@ -1,13 +1,14 @@
-import { randomUUID } from 'expo-crypto';
 import { impactAsync, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { speak, stop } from 'expo-speech';
-import { Vibration } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 
 import type { HapticCue, Haptics, KeepAwake, Speech } from '@/src/services';
 import { ignoreFailure } from '@/src/store/failure';
 
-export const OFFER_VIBRATION_MS = [0, 600, 250, 600, 250, 600];
+// Three buzzes. Android takes pauses and lengths in turn, and iOS the time from buzz to buzz.
+export const OFFER_VIBRATION_MS =
+  Platform.OS === 'ios' ? [0, 850, 850] : [0, 600, 250, 600, 250, 600];
 
 const CUES: Record<HapticCue, () => Promise<void>> = {
   tap: () => impactAsync(),
@@ -30,10 +31,21 @@ export const speech: Speech = {
   stop: () => void stop().catch(ignoreFailure),
 };
 
+const AWAKE_TAG = 'pannier';
+let awakeHolds = 0;
+
+// Android cannot release a hold once the app is swiped away, and then ignores new ones.
+// So whatever may be left is released first.
+function changeHolds(by: number): void {
+  awakeHolds += by;
+  deactivateKeepAwake(AWAKE_TAG)
+    .then(() => (awakeHolds > 0 ? activateKeepAwakeAsync(AWAKE_TAG) : undefined))
+    .catch(ignoreFailure);
+}
+
 export const keepAwake: KeepAwake = {
   hold() {
-    const tag = randomUUID();
-    const held = activateKeepAwakeAsync(tag).catch(ignoreFailure);
-    return () => void held.then(() => deactivateKeepAwake(tag)).catch(ignoreFailure);
+    changeHolds(1);
+    return () => changeHolds(-1);
   },
 };
