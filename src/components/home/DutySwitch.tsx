@@ -6,7 +6,14 @@ import { Icon, Text, Toggle, usePalette } from '@/src/components/ui';
 import { useFailureToast } from '@/src/hooks/useFailureToast';
 import { useSettled } from '@/src/hooks/useSettled';
 import { useServices } from '@/src/providers/ServicesProvider';
-import { type Failure, setDuty, useAction, useActiveOrders, useLocationProblem } from '@/src/store';
+import {
+  type Failure,
+  setDuty,
+  useAction,
+  useActiveOrders,
+  useLocationProblem,
+  useSession,
+} from '@/src/store';
 import { classes } from '@/src/utils/classes';
 
 function describeDuty(onDuty: boolean, activeCount: number): string {
@@ -24,7 +31,7 @@ export function DutySwitch({ onDuty, onLocationNeeded }: DutySwitchProps): React
   const { haptics } = useServices();
   const showFailure = useFailureToast();
   const duty = useAction(setDuty);
-  const settled = useSettled(String(onDuty));
+  const settled = useSettled(String(onDuty), useSession().restored);
   const activeCount = useActiveOrders().length;
   const problem = useLocationProblem();
   const needsLocation = !onDuty && (problem === 'denied' || problem === 'switchedOff');

@@ -23,7 +23,7 @@ export async function pass(ms = 0) {
 }
 
 /** Starts the whole app at a route. Pass a rig from `setUp` to prepare the server or phone first. */
-export async function openApp({ rig = setUp(), at = '/', signedIn = true } = {}) {
+export async function openApp({ rig = setUp(), at = '/', signedIn = true, Map = MapStandIn } = {}) {
   let show;
   function OnceStarted({ children }) {
     const [runtime, setRuntime] = useState();
@@ -36,7 +36,7 @@ export async function openApp({ rig = setUp(), at = '/', signedIn = true } = {})
     wrapper: OnceStarted,
   });
 
-  await rig.phone.launch({ Map: MapStandIn });
+  await rig.phone.launch({ Map });
   if (signedIn) await signIn(rig);
   act(() => show(rig.phone.runtime));
   await pass();

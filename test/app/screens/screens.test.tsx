@@ -33,6 +33,38 @@ test('signed out, no route but those of signing in opens', async () => {
   }
 });
 
+test('the Online switch ignores a double tap from signing in, and works at once after a start', async () => {
+  const dutySwitch = () => screen.getByRole('switch', { name: 'Online' });
+  const rig = await openApp();
+  expect(dutySwitch()).toBeDisabled();
+
+  await reopenApp(rig);
+  expect(dutySwitch()).toBeEnabled();
+});
+
+test('a screen that throws keeps Emergency and support in reach, and can be tried again', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation();
+  let broken = true;
+  function Map() {
+    if (broken) throw new Error('No map');
+    return <></>;
+  }
+  const { phone, pathname } = await openApp({ Map });
+  expectText('This screen stopped working');
+
+  await tap(/Emergency/);
+  expect(phone.dialled).toHaveLength(1);
+  await tap('Close');
+  await tap('Ask support');
+  expect(pathname()).toBe('/support/new');
+
+  await tap('Back');
+  broken = false;
+  await tap('Try again');
+  expect(screen.getByRole('switch', { name: 'Online' })).toBeOnTheScreen();
+  logged.mockRestore();
+});
+
 test('a notification opens its order also when the app was started by a link', async () => {
   const { server, phone, pathname } = await openApp({ at: '/support/new' });
   const path = `orders/${server.offer().id}`;
