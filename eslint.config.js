@@ -45,6 +45,18 @@ module.exports = defineConfig([
     rules: { 'no-console': ['error', { allow: ['warn', 'error'] }] },
   },
   {
+    files: ['src/components/*/index.ts', 'domain/src/index.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ExportAllDeclaration',
+          message: 'Name the exports: `export *` runs the file at start, before anything needs it.',
+        },
+      ],
+    },
+  },
+  {
     // Only Metro replaces `process.env` at build time.
     files: ['{server,test,bench}/**'],
     rules: { 'expo/no-env-var-destructuring': 'off' },

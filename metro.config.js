@@ -1,7 +1,1 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
-
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: `${__dirname}/src/design-system/tailwind.css`,
-  disableTypeScriptGeneration: true,
-});
+module.exports = require('./metro.base.config')(__dirname);

@@ -1,15 +1,11 @@
 import './design-system/tailwind.css';
 
 import { ExpoRoot } from 'expo-router';
-import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
 import { ServicesProvider } from '@/src/providers/ServicesProvider';
 import type { AppServices } from '@/src/services';
 import type { Runtime } from '@/src/store';
-
-// The splash stays up until the app knows who is signed in.
-void preventAutoHideAsync();
 
 const routes = require.context('../app', true, /\.tsx$/);
 

@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from '../../package.json';
 
-// No native project is built from this entry, so it needs none of the root's plugins.
+// No native project is built from this entry, so it needs only the router's plugin.
 const config: ExpoConfig = {
   name: 'Pannier',
   slug: 'pannier',
@@ -11,6 +11,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  plugins: [['expo-router', { sitemap: false }]],
 };
 
 export default config;

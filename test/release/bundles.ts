@@ -26,6 +26,8 @@ export function checkBundles(output: string) {
       sources.filter((path) => /^\/(dev|test|bench)\//.test(path)),
       [],
     );
+    const toolkits = sources.filter((path) => /\/redux-toolkit\.[\w.-]+$/.test(path));
+    assert.equal(toolkits.length, 1, `${platform} holds Redux Toolkit as: ${toolkits}`);
 
     const files = [...new Set<string>(assets.map(({ path }) => path))];
     console.log(

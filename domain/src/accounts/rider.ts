@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { idSchema, instantSchema, pointSchema } from '../common';
+import { idSchema, instantSchema, pointSchema } from '../common/fields';
 
 export const vehicleSchema = z.enum(['bike', 'motorbike', 'car']);
 export type Vehicle = z.infer<typeof vehicleSchema>;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { idSchema, textSchema } from '../common';
+import { idSchema, textSchema } from '../common/fields';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFE_S = 5 * 60;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { textSchema } from '../common';
+import { textSchema } from '../common/fields';
 
 /** `PUT /me/device`: the phone's own APNs or FCM token. */
 export const deviceSchema = z.object({

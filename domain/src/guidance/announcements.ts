@@ -1,4 +1,4 @@
-import { countOf } from '../common';
+import { countOf } from '../common/words';
 import type { Guidance } from './course';
 
 export interface Announcement {

@@ -1,4 +1,4 @@
-import { distanceM, type Point } from '../common';
+import { distanceM, type Point } from '../common/geo';
 import type { RouteLine, Spot } from './routeLine';
 
 /** A fix farther than this from a route has left it. */

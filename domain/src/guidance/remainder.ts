@@ -1,4 +1,4 @@
-import { distanceM } from '../common';
+import { distanceM } from '../common/geo';
 import { encodeLine } from '../routing/line';
 import type { Route } from '../routing/route';
 import { type Course, guidanceAt } from './course';

@@ -1,6 +1,6 @@
 import CheapRuler from 'cheap-ruler';
 
-import type { Point } from '../common';
+import type { Point } from '../common/geo';
 
 type Position = [lng: number, lat: number];
 

@@ -1,4 +1,4 @@
-import type { Point } from '../common';
+import type { Point } from '../common/geo';
 
 /**
  * `route` is the way to go. `free`, `slow` and `heavy` are traffic painted over it, and `passed`

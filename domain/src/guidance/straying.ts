@@ -1,5 +1,5 @@
-import { SECOND_MS } from '../common';
-import { WORST_USABLE_ACCURACY_M } from '../pings';
+import { SECOND_MS } from '../common/time';
+import { WORST_USABLE_ACCURACY_M } from '../pings/ping';
 import { followRoute, type MovingPoint } from './progress';
 import type { RouteLine } from './routeLine';
 

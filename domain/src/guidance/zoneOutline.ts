@@ -1,6 +1,6 @@
 import CheapRuler from 'cheap-ruler';
 
-import type { Point } from '../common';
+import type { Point } from '../common/geo';
 
 /** A zone's circle as a closed ring. Four sides give its northern, eastern, southern and western tips. */
 export function zoneOutline(

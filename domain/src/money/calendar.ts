@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { DAY_MS } from '../common';
+import { DAY_MS } from '../common/time';
 
 // Days are calendar dates such as "2027-01-30". They carry no time zone, so they are counted here
 // in UTC, where every day has 24 hours.

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { idSchema, instantSchema } from '../common';
+import { idSchema, instantSchema } from '../common/fields';
 import { daySchema, daySpanSchema, periodSchema } from './calendar';
 import { pageQuerySchema, paySchema } from './earnings';
 

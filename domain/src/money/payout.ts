@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { idSchema, instantSchema } from '../common';
+import { idSchema, instantSchema } from '../common/fields';
 import { formatMoney } from './format';
 import { MAX_AMOUNT, readTypedAmount } from './typedAmount';
 

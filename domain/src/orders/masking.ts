@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, type Point } from '../common';
+import { METRES_PER_DEGREE, type Point } from '../common/geo';
 
 const BLUR_M = 200;
 

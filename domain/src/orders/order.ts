@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { idSchema, instantSchema } from '../common';
+import { idSchema, instantSchema } from '../common/fields';
 import { ORDER_STATES } from './states';
 
 export const orderStateSchema = z.enum(ORDER_STATES);

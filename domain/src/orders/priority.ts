@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../common';
+import { MINUTE_MS } from '../common/time';
 import type { Order } from './order';
 
 const URGENT_HEAD_START_MIN = 15;

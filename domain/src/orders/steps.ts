@@ -1,6 +1,12 @@
 import * as z from 'zod';
 
-import { idSchema, instantSchema, latitudeSchema, longitudeSchema, textSchema } from '../common';
+import {
+  idSchema,
+  instantSchema,
+  latitudeSchema,
+  longitudeSchema,
+  textSchema,
+} from '../common/fields';
 import { orderStateSchema } from './order';
 
 export const PIN_LENGTH = 4;

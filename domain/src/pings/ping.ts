@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { instantSchema, pointSchema } from '../common';
+import { instantSchema, pointSchema } from '../common/fields';
 
 export const MAX_PINGS_PER_BATCH = 500;
 export const ACTIVE_PING_INTERVAL_S = 10;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import { riderSchema } from '../accounts';
-import { instantSchema, textSchema } from '../common';
+import { riderSchema } from '../accounts/rider';
+import { instantSchema, textSchema } from '../common/fields';
 
 export const emergencyContactSchema = z.object({
   name: textSchema(100).min(1, "Enter your contact's name."),

@@ -1,6 +1,6 @@
 import polyline from '@mapbox/polyline';
 
-import type { Point } from '../common';
+import type { Point } from '../common/geo';
 
 const DECIMALS = 6;
 

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 
-import { vehicleSchema } from '../accounts';
-import { instantSchema, type Point, pointSchema } from '../common';
+import { vehicleSchema } from '../accounts/rider';
+import { instantSchema, pointSchema } from '../common/fields';
+import type { Point } from '../common/geo';
 
 export const MAX_ROUTES = 3;
 

@@ -1,5 +1,7 @@
-import { distanceM, type Point, SECOND_MS } from '../common';
-import { isOnBoard, type Order } from '../orders';
+import { distanceM, type Point } from '../common/geo';
+import { SECOND_MS } from '../common/time';
+import type { Order } from '../orders/order';
+import { isOnBoard } from '../orders/states';
 import type { StopKind } from './plan';
 
 /** The time allowed for parking and for handing bags over. */

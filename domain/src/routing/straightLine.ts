@@ -1,5 +1,5 @@
-import type { Vehicle } from '../accounts';
-import { distanceM, type Point } from '../common';
+import type { Vehicle } from '../accounts/rider';
+import { distanceM, type Point } from '../common/geo';
 
 /** How much longer than the straight line a way through town usually is. */
 const DETOUR = 1.35;

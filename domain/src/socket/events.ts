@@ -1,9 +1,14 @@
 import * as z from 'zod';
 
-import { errorReplySchema, idSchema, textSchema } from '../common';
-import { orderSchema } from '../orders';
-import { type AgentEvent, riderSupportEventSchema, sendMessageEventSchema } from '../support';
-import type { CustomerEvent } from '../tracking';
+import { errorReplySchema } from '../common/errors';
+import { idSchema, textSchema } from '../common/fields';
+import { orderSchema } from '../orders/order';
+import {
+  type AgentEvent,
+  riderSupportEventSchema,
+  sendMessageEventSchema,
+} from '../support/events';
+import type { CustomerEvent } from '../tracking/events';
 
 export const clientEventSchema = z.discriminatedUnion('type', [
   // The first event names the caller, which keeps tokens out of URLs and proxy logs.

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import { idSchema, textSchema } from '../common';
-import { MAX_NOTE_LENGTH, pinSchema } from '../orders';
+import { idSchema, textSchema } from '../common/fields';
+import { MAX_NOTE_LENGTH, pinSchema } from '../orders/steps';
 import { MAX_MESSAGE_LENGTH } from './ticket';
 
 /** In minor units, either way. It catches a slipped finger, not a judgement. */

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
-import { riderSchema } from '../accounts';
-import { idSchema, instantSchema, pointSchema } from '../common';
-import { payoutSchema } from '../money';
-import { orderSchema, orderStateSchema, timelineEntrySchema } from '../orders';
+import { riderSchema } from '../accounts/rider';
+import { idSchema, instantSchema, pointSchema } from '../common/fields';
+import { payoutSchema } from '../money/payout';
+import { orderSchema, orderStateSchema, timelineEntrySchema } from '../orders/order';
 import { agentActionKindSchema } from './actions';
 import { inboxTicketSchema } from './inbox';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { instantSchema, latitudeSchema, longitudeSchema } from '../common';
+import { instantSchema, latitudeSchema, longitudeSchema } from '../common/fields';
 
 /** An alert that no agent acknowledges within this goes to the on-call contact. */
 export const ON_CALL_AFTER_S = 60;

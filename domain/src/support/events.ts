@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import { errorReplySchema, idSchema } from '../common';
+import { errorReplySchema } from '../common/errors';
+import { idSchema } from '../common/fields';
 import type { Sighting } from './caseFile';
 import type { InboxTicket } from './inbox';
 import { messageSchema, newMessageSchema } from './message';

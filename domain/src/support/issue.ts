@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import { textSchema } from '../common';
-import { MAX_NOTE_LENGTH } from '../orders';
+import { textSchema } from '../common/fields';
+import { MAX_NOTE_LENGTH } from '../orders/steps';
 
 /** How long a rider waits at the door for a customer who does not answer. */
 export const CUSTOMER_WAIT_MIN = 7;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { idSchema, instantSchema, textSchema } from '../common';
+import { idSchema, instantSchema, textSchema } from '../common/fields';
 import { MAX_MESSAGE_LENGTH } from './ticket';
 
 export const messageSchema = z.object({

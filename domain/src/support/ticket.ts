@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import { idSchema, instantSchema, textSchema } from '../common';
-import { orderStateSchema } from '../orders';
+import { idSchema, instantSchema, textSchema } from '../common/fields';
+import { orderStateSchema } from '../orders/order';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 

@@ -1,4 +1,4 @@
-import type { CustomerPushKind } from '../devices';
+import type { CustomerPushKind } from '../devices/push';
 
 export interface NoticeFacts {
   storeName: string;

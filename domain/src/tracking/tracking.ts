@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
-import { vehicleSchema } from '../accounts';
-import { instantSchema, pointSchema, textSchema } from '../common';
-import { orderItemSchema, orderStateSchema, timelineEntrySchema } from '../orders';
+import { vehicleSchema } from '../accounts/rider';
+import { instantSchema, pointSchema, textSchema } from '../common/fields';
+import { orderItemSchema, orderStateSchema, timelineEntrySchema } from '../orders/order';
 import { MAX_FEEDBACK_LENGTH, MAX_STARS } from './limits';
 
 export const ratingSchema = z.object({

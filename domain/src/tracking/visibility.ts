@@ -1,5 +1,6 @@
-import { distanceM, MINUTE_MS, type Point } from '../common';
-import { blurPoint } from '../orders';
+import { distanceM, type Point } from '../common/geo';
+import { MINUTE_MS } from '../common/time';
+import { blurPoint } from '../orders/masking';
 
 // A blurred point lies up to 142 m from its door, so this hides at least 80 m around the door.
 const PRIVATE_RADIUS_M = 225;

@@ -1,3 +1,3 @@
-export * from './CodeScreen';
-export * from './SetPasswordScreen';
-export * from './SignInScreen';
+export { CodeScreen } from './CodeScreen';
+export { SetPasswordScreen } from './SetPasswordScreen';
+export { SignInScreen } from './SignInScreen';

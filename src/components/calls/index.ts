@@ -1,1 +1,1 @@
-export * from './CallCustomerButton';
+export { CallCustomerButton } from './CallCustomerButton';

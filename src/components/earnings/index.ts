@@ -1,4 +1,4 @@
-export * from './EarningsScreen';
-export * from './PagedList';
-export * from './PayHelpButton';
-export * from './Receipt';
+export { EarningsScreen } from './EarningsScreen';
+export { PagedList } from './PagedList';
+export { PayHelpButton } from './PayHelpButton';
+export { Receipt, type ReceiptLine } from './Receipt';

@@ -1,3 +1,3 @@
-export * from './EmergencyButton';
-export * from './EmergencyProvider';
-export * from './OpenAlertBanner';
+export { EmergencyButton } from './EmergencyButton';
+export { EmergencyProvider } from './EmergencyProvider';
+export { OpenAlertBanner } from './OpenAlertBanner';

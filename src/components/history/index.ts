@@ -1,1 +1,1 @@
-export * from './HistoryScreen';
+export { HistoryScreen } from './HistoryScreen';

@@ -1,1 +1,1 @@
-export * from './HomeScreen';
+export { HomeScreen } from './HomeScreen';

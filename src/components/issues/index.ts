@@ -1,3 +1,3 @@
-export * from './CustomerWait';
-export * from './ItemChecklist';
-export * from './ReportIssueButton';
+export { CustomerWait } from './CustomerWait';
+export { ItemChecklist } from './ItemChecklist';
+export { ReportIssueButton } from './ReportIssueButton';

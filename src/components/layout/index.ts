@@ -1,5 +1,5 @@
-export * from './QueryView';
-export * from './Screen';
-export * from './TopBar';
-export * from './useGoBack';
-export * from './usePullToRefresh';
+export { type QueryState, QueryView } from './QueryView';
+export { Screen } from './Screen';
+export { TopBarEndContext } from './TopBar';
+export { useGoBack } from './useGoBack';
+export { usePullToRefresh } from './usePullToRefresh';

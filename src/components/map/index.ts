@@ -1,2 +1,2 @@
-export * from './AppMap';
-export * from './ZoneMap';
+export { AppMap } from './AppMap';
+export { ZoneMap } from './ZoneMap';

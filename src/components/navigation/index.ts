@@ -1,1 +1,1 @@
-export * from './NavigationScreen';
+export { NavigationScreen } from './NavigationScreen';

@@ -1,8 +1,8 @@
-export * from './BagLabel';
-export * from './NextAction';
-export * from './OfferBar';
-export * from './OrderDetail';
-export * from './OrderGate';
-export * from './QueueCard';
-export * from './StopCard';
-export * from './StopNotes';
+export { BagLabel } from './BagLabel';
+export { NextAction } from './NextAction';
+export { OfferBar } from './OfferBar';
+export { OrderDetail } from './OrderDetail';
+export { OrderGate } from './OrderGate';
+export { QueueCard } from './QueueCard';
+export { StopCard } from './StopCard';
+export { StopNotes } from './StopNotes';

@@ -1,4 +1,4 @@
-export * from './LocationBanner';
-export * from './NotificationsBanner';
-export * from './PermissionCheck';
-export * from './PermissionsScreen';
+export { LocationBanner } from './LocationBanner';
+export { NotificationsBanner } from './NotificationsBanner';
+export { PermissionCheck } from './PermissionCheck';
+export { PermissionsScreen } from './PermissionsScreen';

@@ -1,4 +1,4 @@
-export * from './AddedMinutes';
-export * from './describeStop';
-export * from './StopPlan';
+export { AddedMinutes } from './AddedMinutes';
+export { describeStop, type StopWords } from './describeStop';
+export { StopPlan } from './StopPlan';
 export { useStopPlan } from './useStopPlan';

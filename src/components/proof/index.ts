@@ -1,1 +1,1 @@
-export * from './ProofScreen';
+export { ProofScreen } from './ProofScreen';

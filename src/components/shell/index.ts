@@ -1,2 +1,2 @@
-export * from './GuardedStack';
-export * from './RiderTabs';
+export { GuardedStack } from './GuardedStack';
+export { RiderTabs } from './RiderTabs';

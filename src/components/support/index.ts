@@ -1,4 +1,4 @@
-export * from './NewTicketScreen';
-export * from './ThreadScreen';
-export * from './TicketsScreen';
-export * from './useUnreadTickets';
+export { NewTicketScreen } from './NewTicketScreen';
+export { ThreadScreen } from './ThreadScreen';
+export { TicketsScreen } from './TicketsScreen';
+export { useUnreadTickets } from './useUnreadTickets';

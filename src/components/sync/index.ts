@@ -1,2 +1,2 @@
-export * from './SyncLine';
-export * from './SyncNotices';
+export { SyncLine } from './SyncLine';
+export { SyncNotices } from './SyncNotices';

@@ -1,15 +1,8 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
-
-import { motion } from '@/src/design-system';
 
 import { Card } from './Card';
+import { Pulse } from './Pulse';
 
 export interface BonesProps {
   cards?: number;
@@ -19,15 +12,8 @@ export interface BonesProps {
 
 /** The outline of content that is still loading. */
 export function Bones({ cards = 3, lead }: BonesProps): ReactElement {
-  const opacity = useSharedValue(1);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: motion.pulse }), -1, true));
-  }, [opacity]);
-
   return (
-    <Animated.View accessible role="progressbar" aria-label="Loading" style={pulse}>
+    <Pulse>
       <View className="gap-3">
         {lead && <View className="h-40 rounded-card bg-fill" />}
         {Array.from({ length: cards }, (_, index) => (
@@ -41,6 +27,6 @@ export function Bones({ cards = 3, lead }: BonesProps): ReactElement {
           </Card>
         ))}
       </View>
-    </Animated.View>
+    </Pulse>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Platform, Pressable, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -31,23 +32,25 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
 
   const content = (
     <ThemeScope>
-      <View className="flex-1 bg-scrim">
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          <View
-            onAccessibilityEscape={onClose}
-            className={classes('flex-1', className)}
-            style={{ paddingTop: insets.top + GUTTER }}
-          >
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              onPress={onClose}
-              className="absolute inset-0 web:outline-none"
-            />
-            {children}
-          </View>
-        </KeyboardAvoidingView>
-      </View>
+      <GestureHandlerRootView>
+        <View className="flex-1 bg-scrim">
+          <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+            <View
+              onAccessibilityEscape={onClose}
+              className={classes('flex-1', className)}
+              style={{ paddingTop: insets.top + GUTTER }}
+            >
+              <Pressable
+                aria-hidden
+                tabIndex={-1}
+                onPress={onClose}
+                className="absolute inset-0 web:outline-none"
+              />
+              {children}
+            </View>
+          </KeyboardAvoidingView>
+        </View>
+      </GestureHandlerRootView>
     </ThemeScope>
   );
 

@@ -1,7 +1,6 @@
 import { vars } from 'nativewind';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { colorVariables } from '@/src/design-system';
 
@@ -9,13 +8,11 @@ import { useScheme } from './theme';
 
 const VARIABLES = { light: vars(colorVariables('light')), dark: vars(colorVariables('dark')) };
 
-/** The top of a window. A modal is a window of its own, which neither colours nor gestures reach. */
+/** The top of a window. A modal is a window of its own, which the app's colours do not reach. */
 export function ThemeScope({ children }: PropsWithChildren): ReactElement {
   return (
-    <GestureHandlerRootView>
-      <View className="flex-1" style={VARIABLES[useScheme()]}>
-        {children}
-      </View>
-    </GestureHandlerRootView>
+    <View className="flex-1" style={VARIABLES[useScheme()]}>
+      {children}
+    </View>
   );
 }

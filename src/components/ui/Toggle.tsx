@@ -1,6 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { Animated, Platform, View } from 'react-native';
 
 import { motion } from '@/src/design-system';
 import { classes } from '@/src/utils/classes';
@@ -9,7 +8,7 @@ import { Icon } from './Icon';
 import { TONES } from './tones';
 
 const TRAVEL = 20;
-const SLIDE = { duration: motion.quick };
+const SLIDE = { duration: motion.quick, useNativeDriver: Platform.OS !== 'web' };
 
 export interface ToggleProps {
   on: boolean;
@@ -18,9 +17,14 @@ export interface ToggleProps {
 
 /** The picture of a switch. Its whole row is the control, since a glove misses a thumb this small. */
 export function Toggle({ on, tone = 'accent' }: ToggleProps): ReactElement {
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(on ? TRAVEL : 0, SLIDE) }],
-  }));
+  const toValue = on ? TRAVEL : 0;
+  // Not Reanimated, which Home would otherwise have to load before its first frame.
+  const [translateX] = useState(() => new Animated.Value(toValue));
+  const target = useRef(toValue);
+  useEffect(() => {
+    if (target.current !== toValue) Animated.timing(translateX, { ...SLIDE, toValue }).start();
+    target.current = toValue;
+  }, [translateX, toValue]);
   return (
     <View
       className={classes(
@@ -28,7 +32,7 @@ export function Toggle({ on, tone = 'accent' }: ToggleProps): ReactElement {
         on ? TONES[tone].solid : 'bg-edge',
       )}
     >
-      <Animated.View style={slide}>
+      <Animated.View style={{ transform: [{ translateX }] }}>
         <View className="h-6 w-6 items-center justify-center rounded-full bg-page">
           {on && <Icon name="checkmark" size={16} color={tone} />}
         </View>

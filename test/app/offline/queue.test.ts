@@ -1,9 +1,24 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
 import { MINUTE_MS } from '@pannier/domain';
 
 import { failOrder, selectEnding, selectWaitingPingCount, takeStep } from '@/src/store';
 
 import { Refusal } from '../../stand-ins/memoryServer';
 import { alarm, carrying, deliverByPhoto, pass, pingTimes, waiting } from './rider';
+
+// Jest runs every import at once and Metro does not, so only the source can show this.
+test('every kind of queued call is loaded at start, before its screen', () => {
+  const source = (file: string) => readFileSync(`src/store/${file}`, 'utf8');
+  const definers = (readdirSync('src/store', { recursive: true }) as string[]).filter(
+    (file) => file.endsWith('.ts') && /(?<!function )defineQueuedCall[(<]/.test(source(file)),
+  );
+
+  expect(definers).toContain('orders/queuedSteps.ts');
+  for (const file of definers) {
+    expect(source('extensions.ts')).toContain(`import './${file.replace('.ts', '')}';`);
+  }
+});
 
 describe('sending', () => {
   test('steps taken offline go in order, with the times of their taps', async () => {

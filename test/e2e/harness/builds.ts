@@ -54,7 +54,8 @@ function runNode(folder: string, args: string[]) {
 
 export function buildApp(folder = APP_DIR, flags = ['--no-minify']) {
   const sources = ['app', 'src', 'assets', 'domain', 'dev/app', 'dev/handset', 'web/shared/map'];
-  return buildIfChanged(folder, [...sources, 'babel.config.js', 'tailwind.config.js'], () =>
+  const configs = ['babel.config.js', 'metro.base.config.js', 'tailwind.config.js'];
+  return buildIfChanged(folder, [...sources, ...configs], () =>
     runNode('dev/app', [EXPO_CLI, 'export', '-p', 'web', ...flags, '--output-dir', folder]),
   );
 }

@@ -1,2 +1,0 @@
-export * from './rider';
-export * from './signIn';

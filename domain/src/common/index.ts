@@ -1,5 +1,0 @@
-export * from './errors';
-export * from './fields';
-export * from './geo';
-export * from './time';
-export * from './words';

@@ -1,5 +1,0 @@
-export * from './masking';
-export * from './order';
-export * from './priority';
-export * from './states';
-export * from './steps';
