@@ -77,3 +77,24 @@ test('a photo taken offline delivers one order, and the rider is told that the o
   await saveScreenshots(page, 'offline-refused');
   expect((await rider.get(`/orders/${delivered.id}`)).body.state).toBe('delivered');
 });
+
+test('a sign-out with no connection reaches the server after a restart', async ({
+  page,
+  phone,
+  world,
+}) => {
+  const rider = await world.rider();
+  const sessions = () => world.db.rows('SELECT 1 FROM sessions WHERE account_id = $1', [rider.id]);
+  await phone.open({ rider, path: '/profile' });
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await phone.cutConnection();
+  await page.getByRole('button', { name: /Yes, sign out|Sign out anyway/ }).click();
+  await expect(page).toHaveURL(/sign-in/);
+  await page.reload();
+  await expect(page.getByRole('textbox').first()).toBeVisible();
+  expect(await sessions()).toHaveLength(1);
+
+  await phone.restoreConnection();
+  await expect.poll(sessions).toEqual([]);
+  await expect.poll(() => phone.get('token')).toBeNull();
+});
