@@ -46,7 +46,7 @@ CREATE TABLE orders (
   tracking_token text NOT NULL UNIQUE DEFAULT replace(gen_random_uuid()::text, '-', ''),
   -- Raised by the server to return an accepted order to the dispatcher.
   times_handed_back smallint NOT NULL DEFAULT 0,
-  created_at timestamptz NOT NULL DEFAULT now(),
+  created_at timestamptz NOT NULL DEFAULT now() CHECK (created_at BETWEEN '1970-01-01Z' AND '3000-01-01Z'),
   ended_at timestamptz,
   customer_erased_at timestamptz,
   CONSTRAINT rider_once_accepted

@@ -30,12 +30,15 @@ const LOCK_TIMEOUT_MS = 3000;
 const IDLE_TRANSACTION_MS = 10_000;
 
 const { INT8, NUMERIC, DATE, TIMESTAMPTZ } = pg.types.builtins;
-const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
 const types = new pg.TypeOverrides();
 types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
 types.setTypeParser(DATE, String);
-types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+// Every connection spells a time as 2027-01-31 12:00:00+00, with up to six decimals.
+types.setTypeParser(TIMESTAMPTZ, (text) => {
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+});
 
 const camelCased: Record<string, string> = Object.create(null);
 

@@ -1,7 +1,7 @@
 import { APP_SCHEME, type Device, textSchema } from '@pannier/domain';
 import * as z from 'zod';
 
-import type { Sql } from '../database';
+import { batchedLookup, type Sql } from '../database';
 import type { CallGateway, PayoutGateway, PushGateway, SmsGateway } from './gateways';
 import type { SignedPost } from './signedPost';
 
@@ -20,10 +20,12 @@ export function smsAdapter(post: SignedPost): SmsGateway {
 }
 
 export function pushAdapter(post: SignedPost, sql: Sql): PushGateway {
-  const deviceOf = (riderId: string): Promise<{ device: Device } | undefined> =>
-    sql.first('SELECT device FROM sessions WHERE account_id = $1 AND device IS NOT NULL', [
-      riderId,
-    ]);
+  const deviceOf = batchedLookup('accountId', (riderIds) =>
+    sql.rows<{ accountId: string; device: Device }>(
+      'SELECT account_id, device FROM sessions WHERE account_id = ANY ($1) AND device IS NOT NULL',
+      [riderIds],
+    ),
+  );
   return {
     async registerDevice(riderId, device) {
       // A phone that changes hands stops ringing for its previous rider.
@@ -35,7 +37,8 @@ export function pushAdapter(post: SignedPost, sql: Sql): PushGateway {
     },
     async send(id, push) {
       const opensRiderApp = push.url.startsWith(`${APP_SCHEME}:`);
-      await post(id, { ...push, ...(opensRiderApp && (await deviceOf(push.recipient))) });
+      const session = opensRiderApp ? await deviceOf(push.recipient) : undefined;
+      await post(id, { ...push, ...(session && { device: session.device }) });
     },
   };
 }

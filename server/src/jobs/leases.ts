@@ -1,4 +1,4 @@
-import type { Sql } from '../database';
+import { batched, type Sql } from '../database';
 
 /** A killed server's jobs are free again after this. A run must end well within it. */
 const LEASE_S = 60;
@@ -58,10 +58,22 @@ export async function releaseJob(
   );
 }
 
-export async function finishJob(sql: Sql, job: Job): Promise<void> {
-  const removed = await sql.run('DELETE FROM jobs WHERE id = $1 AND revision = $2', [
-    job.id,
-    job.revision,
-  ]);
-  if (!removed) await releaseJob(sql, job, { delayS: 0, failed: false });
+/** Removes a job that is done, unless it was scheduled anew while it ran. */
+export function createJobFinisher(sql: Sql): (job: Job) => Promise<void> {
+  const remove = (jobs: Job[], whenLocked: '' | 'SKIP LOCKED'): Promise<{ id: number }[]> =>
+    sql.rows(
+      `DELETE FROM jobs WHERE id = ANY (ARRAY(
+         SELECT id FROM jobs
+          WHERE id = ANY ($1) AND revision = ($2::integer[])[array_position($1, id)]
+            FOR UPDATE ${whenLocked}
+       )) RETURNING id`,
+      [jobs.map((job) => job.id), jobs.map((job) => job.revision)],
+    );
+  // Waiting for one row while holding others could deadlock, so only a lone job waits.
+  const removeTogether = batched((jobs: Job[]) => remove(jobs, 'SKIP LOCKED'));
+  return async (job) => {
+    if ((await removeTogether(job)).some(({ id }) => id === job.id)) return;
+    if ((await remove([job], '')).length > 0) return;
+    await releaseJob(sql, job, { delayS: 0, failed: false });
+  };
 }

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { Sql } from '../database';
 import type { Logger } from '../logging';
-import { claimDueJobs, finishJob, type Job, releaseJob } from './leases';
+import { claimDueJobs, createJobFinisher, type Job, releaseJob } from './leases';
 
 export type { Job };
 
@@ -28,6 +28,7 @@ interface Kind {
 export class JobRunner {
   private readonly kinds = new Map<string, Kind>();
   private readonly runs = new Set<Promise<void>>();
+  private readonly finish: (job: Job) => Promise<void>;
   private pause = new AbortController();
   private loop: Promise<void> | undefined;
   private stopped = false;
@@ -35,7 +36,9 @@ export class JobRunner {
   constructor(
     private readonly sql: Sql,
     private readonly log: Logger,
-  ) {}
+  ) {
+    this.finish = createJobFinisher(sql);
+  }
 
   handle<Payload>(
     kind: string,
@@ -106,7 +109,7 @@ export class JobRunner {
     try {
       const outcome = await handler(job);
       if (outcome) await releaseJob(this.sql, job, { delayS: outcome.againInS, failed: false });
-      else await finishJob(this.sql, job);
+      else await this.finish(job);
     } catch (err) {
       this.log.warn({ err, kind: job.kind, attempts: job.attempts }, 'job failed');
       const delayS = Math.min(MAX_BACKOFF_S, 2 ** (job.attempts - 1)) * (1 - Math.random() / 4);

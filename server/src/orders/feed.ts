@@ -52,9 +52,7 @@ async function withdrawOpenOffers({ db, sockets }: App, orderIds: string[]): Pro
     [orderIds],
   );
   for (const { orderId, riderIds } of withdrawn) {
-    for (const riderId of riderIds) {
-      sockets.send('rider', riderId, { type: 'order_update', orderId, order: null });
-    }
+    sockets.sendToEach('rider', riderIds, { type: 'order_update', orderId, order: null });
   }
 }
 

@@ -40,12 +40,14 @@ export function registerPings(app: App): void {
   const storeLive = batched(storeAndAnnounce);
   const storeBacklog = batched(storeAndAnnounce, BACKLOGS_PER_STATEMENT);
 
+  // A city sends 50 million a day. The metrics count them.
+  const warningsOnly = app.log.child({}, { level: 'warn' });
+
   app.post(
     '/pings',
     {
       config: { access: 'rider', line: 'pings' },
-      // A city sends 50 million a day. The metrics count them.
-      logLevel: 'warn',
+      childLoggerFactory: () => warningsOnly,
       schema: {
         summary: "Report the rider's positions",
         body: pingBatchSchema,

@@ -1,4 +1,4 @@
-import { idSchema } from '@pannier/domain';
+import * as z from 'zod';
 
 import { isPassingFault, type Sql } from '../database';
 import type { Logger } from '../logging';
@@ -62,7 +62,7 @@ export class Bus {
       channels: [...this.receivers.keys()],
       onReconnect: () => this.gapHandlers.forEach((handler) => handler()),
       onNotice: (channel, payload) => {
-        const ids = payload.split(',').filter((id) => idSchema.safeParse(id).success);
+        const ids = payload.split(',').filter((id) => z.regexes.guid.test(id));
         for (const receive of this.receivers.get(channel) ?? []) ids.forEach(receive);
       },
     });

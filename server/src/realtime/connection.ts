@@ -1,5 +1,6 @@
 import { type ClientEvent, clientEventSchema, CLOSE_NOT_ALLOWED, SECOND_MS } from '@pannier/domain';
 import type { WebSocket } from 'ws';
+import * as z from 'zod';
 
 import { ApiError, serverBusy } from '../http';
 import type { Logger } from '../logging';
@@ -13,9 +14,11 @@ const MAX_EVENTS_PER_WINDOW = 200;
 const CLOSE_POLICY = 1008;
 const CLOSE_TRY_AGAIN = 1013;
 
+const eventSchema = z.compile(clientEventSchema);
+
 function readEvent(frame: string): ClientEvent {
   try {
-    return clientEventSchema.parse(JSON.parse(frame));
+    return eventSchema.parse(JSON.parse(frame));
   } catch {
     throw new ApiError(400, 'invalid_event', 'This event could not be read.');
   }

@@ -67,11 +67,20 @@ export class SocketHub {
   }
 
   send(audience: Audience, id: string, event: ServerEvent): void {
-    for (const socket of this.open[audience].get(id)?.keys() ?? []) sendEvent(socket, event);
+    this.sendToEach(audience, [id], event);
+  }
+
+  sendToEach(audience: Audience, ids: Iterable<string>, event: ServerEvent): void {
+    let frame: string | undefined;
+    for (const id of ids) {
+      for (const socket of this.open[audience].get(id)?.keys() ?? []) {
+        sendFrame(socket, (frame ??= JSON.stringify(event)));
+      }
+    }
   }
 
   broadcast(audience: Audience, event: ServerEvent): void {
-    for (const id of this.open[audience].keys()) this.send(audience, id, event);
+    this.sendToEach(audience, this.open[audience].keys(), event);
   }
 
   /** Closes those of these holders' sockets whose token or link has stopped working. */
@@ -85,7 +94,11 @@ export class SocketHub {
   }
 }
 
-export function sendEvent(socket: WebSocket, event: ServerEvent): void {
+function sendFrame(socket: WebSocket, frame: string): void {
   if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
-  else if (socket.readyState === socket.OPEN) socket.send(JSON.stringify(event));
+  else if (socket.readyState === socket.OPEN) socket.send(frame);
+}
+
+export function sendEvent(socket: WebSocket, event: ServerEvent): void {
+  sendFrame(socket, JSON.stringify(event));
 }

@@ -28,9 +28,10 @@ export async function registerRealtime(app: App): Promise<void> {
     config: { access: 'public', rateLimit: { max: CONNECTIONS_PER_ADDRESS_MINUTE } },
     schema: { hide: true },
     wsHandler: (socket) => serveConnection(socket, sockets, log),
-    handler() {
+    handler(_request, reply) {
+      reply.header('upgrade', 'websocket');
       const advice = 'This is a WebSocket. A proxy in between must pass on the Upgrade header.';
-      throw new ApiError(400, 'invalid_request', advice);
+      throw new ApiError(426, 'upgrade_required', advice);
     },
   });
 

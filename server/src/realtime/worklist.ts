@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 interface Pace {
   /** The most ids in one round. */
   most: number;
-  /** How long ids gather after a round that left none waiting. */
+  /** How long ids gather between rounds. */
   gatherMs?: number;
 }
 
@@ -26,7 +26,7 @@ export function openWorklist(
         if (round.push(id) === most) break;
       }
       await work(round);
-      if (gatherMs && round.length < most) await sleep(gatherMs, undefined, { ref: false });
+      if (gatherMs) await sleep(gatherMs, undefined, { ref: false });
     }
     running = false;
   }

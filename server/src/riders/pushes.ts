@@ -1,6 +1,6 @@
 import { appLink, DAY_MS, type Rider, type RiderPushKind } from '@pannier/domain';
 
-import type { Sql } from '../database';
+import { batchedLookup, type Sql } from '../database';
 import type { Push } from '../gateways';
 import { fingerprint } from '../hashing';
 import type { App } from '../http';
@@ -42,16 +42,19 @@ export function pushToRiders(tx: Sql, pushes: RiderPush[]): Promise<void> {
 }
 
 export function registerRiderPushes({ jobs, db, gateways }: App): void {
+  const preferencesOf = batchedLookup('id', (riderIds) =>
+    db.rows<Preferences & { id: string }>(
+      `SELECT id, notify_offers, notify_support, notify_earnings
+         FROM riders JOIN sessions ON account_id = id WHERE id = ANY ($1)`,
+      [riderIds],
+    ),
+  );
   jobs.handle<Omit<RiderPush, 'occasion'>>(
     JOB,
     async ({ key, createdAt, payload: { riderId, path, ...push } }) => {
       const endMs = push.expiresAt ? Date.parse(push.expiresAt) : Date.parse(createdAt) + DAY_MS;
       if (!gateways.push || endMs <= Date.now()) return;
-      const signedIn = await db.first<Preferences>(
-        `SELECT notify_offers, notify_support, notify_earnings
-           FROM riders JOIN sessions ON account_id = id WHERE id = $1`,
-        [riderId],
-      );
+      const signedIn = await preferencesOf(riderId);
       const preference = PREFERENCE[push.kind];
       if (!signedIn || (preference && !signedIn[preference])) return;
       await gateways.push.send(key, { ...push, recipient: riderId, url: appLink(path) });

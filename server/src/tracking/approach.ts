@@ -4,7 +4,8 @@ import type { App } from '../http';
 import { openWorklist } from '../realtime';
 
 const CLOSE_BY_S = 180;
-const PACE = { most: 100, gatherMs: 500 };
+// However fast pings come, ETAs take only this much of the server's time.
+const PACE = { most: 500, gatherMs: 250 };
 
 async function noticeIfDueSoon(
   { db, directions }: App,

@@ -35,7 +35,7 @@ const straightLine = () => ({ polyline: encodeLine([STORE, DOOR]) });
 const noChallenge = () => ({ challengeId: randomUUID(), code: '123456' });
 
 export const ROUTE_TABLE: Record<string, RouteEntry> = {
-  'GET /ws': { gives: anyone(400) },
+  'GET /ws': { gives: anyone(426) },
   'GET /t/:token': { gives: anyone() },
   'GET /t/:token/': { gives: anyone() },
   'GET /console': { gives: anyone() },

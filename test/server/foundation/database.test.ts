@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
 import { startSession } from '../../../server/src/auth/sessions';
@@ -76,6 +77,13 @@ test("times read the same whatever the database's own zone and date style are", 
     `SELECT at, to_json(at) AS in_json FROM CAST('1900-01-02Z' AS timestamptz) at`,
   );
   expect(read).toEqual({ at: '1900-01-02T00:00:00.000Z', inJson: '1900-01-02T00:00:00+00:00' });
+});
+
+test('any time reads back as it was written', async () => {
+  const range = { min: new Date('1000-01-01Z'), max: new Date('9000-01-01Z'), noInvalidDate: true };
+  const times = fc.sample(fc.date(range), { seed: 1, numRuns: 2000 }).map((at) => at.toISOString());
+  const rows = await world.db.rows<any>('SELECT unnest($1::timestamptz[]) AS at', [times]);
+  expect(rows.map(({ at }) => at)).toEqual(times);
 });
 
 test("a column added by another server's migration costs a retry, and no restart", async () => {

@@ -30,7 +30,7 @@ describe('every refusal has one shape', async () => {
     ['NUL', () => stranger.post('/auth/login', { identifier: 'a\0@b', password: 'x' }), 400],
     ['a large body', () => rider.put('/me/status', { status: 'x'.repeat(300_000) }), 413],
     ['a huge address', () => overTheWire(`/t/${'x'.repeat(17_000)}`), 431],
-    ['a socket with no upgrade', () => stranger.get('/ws'), 400],
+    ['a socket with no upgrade', () => stranger.get('/ws'), 426],
     ['XML', () => rider.put('/me/status', '<a/>', { 'content-type': 'text/xml' }), 415],
   ])('%s', async (_name, request, status) => {
     expect(await request()).toMatchObject({

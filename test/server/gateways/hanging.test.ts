@@ -1,3 +1,4 @@
+import { subscribe } from 'node:diagnostics_channel';
 import { once } from 'node:events';
 import { type AddressInfo, createServer, type Socket } from 'node:net';
 import { setFlagsFromString } from 'node:v8';
@@ -31,10 +32,10 @@ test.each([
   const { server, address } = await stallAfter(opening);
   const deadline = new AbortController();
   vi.spyOn(AbortSignal, 'timeout').mockReturnValue(deadline.signal);
-  const fetched = vi.spyOn(globalThis, 'fetch');
+  const headersCame = new Promise((resolve) => subscribe('undici:request:headers', resolve));
 
   const posting = signedPost(`http://${address}`, newSecret())('id', {});
-  await (opening ? fetched.mock.results[0].value : once(server, 'connection'));
+  await (opening ? headersCame : once(server, 'connection'));
   await new Promise(setImmediate);
   collectGarbage();
   deadline.abort(new Error('Time is up'));

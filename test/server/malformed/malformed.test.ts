@@ -117,7 +117,7 @@ test.each(routes)('%s %s', { timeout: 120_000 }, async (method, url, access) => 
     const request = requests[nth];
     const told = `${toJson(request).slice(0, 400)} gave ${reply.status} ${reply.code}`;
     expect.soft(reply.status, told).toBeLessThan(500);
-    if (reply.status >= 400 && url !== '/ws') expect.soft(reply.code, told).toBeDefined();
+    if (reply.status >= 400) expect.soft(reply.code, told).toBeDefined();
     if ('isGood' in request) expect.soft(reply.status, told).not.toBe(400);
     if (reply.status === 200 && usesUpOrder) ({ requests } = await setUp({ newPeople: false }));
   }
