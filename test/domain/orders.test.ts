@@ -65,12 +65,18 @@ describe('masking', () => {
     ['House 12, Khayaban-e-Ittehad, Clifton', 'Khayaban-e-Ittehad, Clifton'],
     ['12 OAK LANE, YORK', 'OAK LANE, YORK'],
     ['Hauptstraße 5', 'Hauptstraße'],
+    ['Hauptstr.12, Hinterhaus, Berlin', 'Hauptstr., Berlin'],
+    ['Rose Cottage, Mill Lane, Stroud GL5 1AB', 'Mill Lane, Stroud'],
+    ['Flat 2, Oak Court, 9 Elm Rd, Leeds', 'Elm Rd, Leeds'],
+    ['Top floor flat, 9 The Headrow, Leeds', 'The Headrow, Leeds'],
+    ['12, rue de la Paix, escalier B, porte gauche, Paris', 'rue de la Paix, Paris'],
+    ['350 5th Ave #12, New York, NY 10118', '5th Ave, New York'],
   ])('%j shows as %j', (address, masked) => {
     expect(maskAddress(address, null).address).toBe(masked);
   });
 
   test("the dispatcher's area is used where there is one", () => {
-    expect(maskAddress('12 Rue de la Paix, Paris', 'Opéra')).toEqual({
+    expect(maskAddress('Résidence Les Lilas, 12 Rue de la Paix, Paris', 'Opéra')).toEqual({
       address: 'Rue de la Paix, Opéra',
       area: 'Opéra',
     });

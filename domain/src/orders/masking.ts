@@ -18,6 +18,9 @@ const NUMBER_WORD = /^(no|nr|n°|nº|n\.º|#)\.?$/iu;
 const NUMBER_SUFFIX = /^(bis|ter|hs|esq|dto|[a-z]|[-–/])\.?$/iu;
 const STREET_ORDINAL = /^\d+(st|nd|rd|th)$/i;
 const POSTCODE_WITH_LETTERS = /^\d{4} [A-Z]{2}$/;
+const STREET_NAME =
+  /^(rue|avenue|av|boulevard|bd|place|quai|chemin|impasse|allée|calle|avenida|paseo|plaza|rua|via)\.? | (street|st|road|rd|lane|avenue|ave|drive|close|way|square)\.?$|(straße|strasse|str\.|weg|platz|straat|laan|gracht)$/iu;
+const STATE_CODE = /^[A-Z]{2}$/;
 const HAS_DIGIT = /\p{N}/u;
 
 /** Whether a word helps to find one home on a street, judged by the words on either side. */
@@ -31,6 +34,14 @@ function pinsDownHome(word: string, before = '', after = ''): boolean {
   return HAS_DIGIT.test(before) && NUMBER_SUFFIX.test(word);
 }
 
+/** What may be shown of one line of an address. A line such as "Top floor flat" goes whole. */
+function maskPart(part: string): string {
+  const words = part.trim().split(/\s+|(?<=\.)(?=\d)/);
+  const isOnlyDwelling = !HAS_DIGIT.test(part) && DWELLING_WORD.test(words.at(-1) ?? '');
+  if (isOnlyDwelling) return '';
+  return words.filter((word, at) => !pinsDownHome(word, words[at - 1], words[at + 1])).join(' ');
+}
+
 export interface MaskedAddress {
   /** Street and area, with no house or flat number and no postcode. */
   address: string;
@@ -40,15 +51,13 @@ export interface MaskedAddress {
 export function maskAddress(fullAddress: string, knownArea: string | null): MaskedAddress {
   const parts = fullAddress
     .split(/[,;\n]/)
-    .map((part) =>
-      part
-        .trim()
-        .split(/\s+/)
-        .filter((word, index, words) => !pinsDownHome(word, words[index - 1], words[index + 1]))
-        .join(' '),
-    )
-    .filter((part) => /\p{L}{2}/u.test(part));
+    .map(maskPart)
+    .filter((part) => /\p{L}{2}/u.test(part) && !STATE_CODE.test(part));
+  // Whatever else there is, such as a building's name or a staircase, is left out.
+  const streetPlace = Math.max(
+    0,
+    parts.findIndex((part) => STREET_NAME.test(part)),
+  );
   const area = knownArea ?? parts.at(-1) ?? 'Nearby';
-  const shown = parts.includes(area) ? parts : [...parts.slice(0, 1), area];
-  return { address: shown.join(', '), area };
+  return { address: [...new Set([parts[streetPlace] ?? area, area])].join(', '), area };
 }
