@@ -272,7 +272,7 @@ export {
 } from './support/inbox';
 export {
   CUSTOMER_WAIT_MIN,
-  ISSUE_LABELS,
+  ISSUE_CATEGORIES,
   type IssueKind,
   type IssueReport,
   issueReportSchema,

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { textSchema } from '../common/fields';
 import { MAX_NOTE_LENGTH } from '../orders/steps';
+import type { TicketCategory } from './ticket';
 
 /** How long a rider waits at the door for a customer who does not answer. */
 export const CUSTOMER_WAIT_MIN = 7;
@@ -11,10 +12,11 @@ const MAX_ITEMS = 500;
 const issueKindSchema = z.enum(['running_late', 'store_problem', 'customer_unreachable']);
 export type IssueKind = z.infer<typeof issueKindSchema>;
 
-export const ISSUE_LABELS: Record<IssueKind, string> = {
-  running_late: 'Running late',
-  store_problem: 'Problem at the store',
-  customer_unreachable: 'Customer unreachable',
+/** A report opens a ticket of this category, and goes by that category's name. */
+export const ISSUE_CATEGORIES: Record<IssueKind, TicketCategory> = {
+  running_late: 'delay',
+  store_problem: 'store_issue',
+  customer_unreachable: 'customer_unreachable',
 };
 
 /** `POST /orders/:id/issues`. The reply is the ticket that holds the report. */

@@ -12,8 +12,8 @@ export const ticketCategorySchema = z.enum(
 export type TicketCategory = z.infer<typeof ticketCategorySchema>;
 
 export const CATEGORY_LABELS: Record<TicketCategory, string> = {
-  delay: 'Delay',
-  store_issue: 'Store issue',
+  delay: 'Running late',
+  store_issue: 'Store problem',
   customer_unreachable: 'Customer unreachable',
   payment: 'Payment',
   app_problem: 'App problem',

@@ -1,10 +1,10 @@
 import {
+  CATEGORY_LABELS,
   CUSTOMER_WAIT_MIN,
-  ISSUE_LABELS,
+  ISSUE_CATEGORIES,
   type IssueKind,
   type IssueReport,
   MINUTE_MS,
-  type TicketCategory,
 } from '@pannier/domain';
 
 import type { Sql } from '../database';
@@ -13,13 +13,10 @@ import { belongsTo, holdOrder, type OrderRow, refusal, whyEnded } from '../order
 import { startCustomerWait } from '../tracking';
 import { addMessage, type HeldTicket, openTicket } from './tickets';
 
-const ISSUES: Record<IssueKind, { category: TicketCategory; opening: string }> = {
-  running_late: { category: 'delay', opening: "I'm running late." },
-  store_problem: { category: 'store_issue', opening: 'There is a problem at the store.' },
-  customer_unreachable: {
-    category: 'customer_unreachable',
-    opening: "I'm at the door and can't reach the customer.",
-  },
+const OPENINGS: Record<IssueKind, string> = {
+  running_late: "I'm running late.",
+  store_problem: 'There is a problem at the store.',
+  customer_unreachable: "I'm at the door and can't reach the customer.",
 };
 
 function describeIssue({ kind, note, missingItems }: IssueReport, order: OrderRow): string {
@@ -29,7 +26,7 @@ function describeIssue({ kind, note, missingItems }: IssueReport, order: OrderRo
     throw new ApiError(409, 'items_changed', "This order's items have changed. Check them again.");
   }
   return [
-    ISSUES[kind].opening,
+    OPENINGS[kind],
     ...missing.map(({ qty, name }) => `Missing: ${qty} × ${name}`),
     ...(note ? [note] : []),
   ].join('\n');
@@ -56,11 +53,12 @@ export async function reportIssue(
   const order = await holdOrder(tx, orderId);
   if (!belongsTo(riderId, order)) throw notFound('order');
   if (order.endedAt) throw refusal(whyEnded(order.state));
+  const category = ISSUE_CATEGORIES[report.kind];
   const ticket = await openTicket(tx, {
     riderId,
     orderId,
-    category: ISSUES[report.kind].category,
-    subject: ISSUE_LABELS[report.kind],
+    category,
+    subject: CATEGORY_LABELS[category],
     occasion: `${report.kind}:${order.id}:${riderId}`,
   });
   if (report.kind === 'customer_unreachable') await waitForCustomer(tx, ticket, order);

@@ -61,7 +61,7 @@ test.each([
 test('pages through tickets that have waited equally long, each once', async () => {
   await world.db.run(
     `INSERT INTO support_tickets (rider_id, category, subject)
-     SELECT $1, 'store_issue', 'Store issue' FROM generate_series(1, 120)`,
+     SELECT $1, 'store_issue', 'Store problem' FROM generate_series(1, 120)`,
     [sam.id],
   );
   const pages = [await inbox({ category: 'store_issue' })];

@@ -35,8 +35,8 @@ describe('reporting an issue', () => {
     await report({ kind: 'store_problem', note: 'Long queue' });
     const ticket = (await report({ kind: 'store_problem', missingItems: [1] })).body;
     expect(await ticketsOf(rider)).toMatchObject([
-      { category: 'store_issue' },
-      { category: 'delay' },
+      { category: 'store_issue', subject: 'Store problem' },
+      { category: 'delay', subject: 'Running late' },
     ]);
     expect((await textsOf(agent, ticket))[1]).toContain('Missing: 2 × Milk');
     expect((await report({ kind: 'store_problem', missingItems: [2] })).code).toBe('items_changed');
