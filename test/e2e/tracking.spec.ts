@@ -135,29 +135,33 @@ test('the road to the second door shows only once the rider has left the first',
   expect(distanceM(points.at(-1), DOOR)).toBeLessThan(60);
 });
 
-test('status, ETA and PIN show after at most 100 kB, before the map loads', async ({
-  page,
-  world,
-}) => {
-  const rider = await world.rider();
-  const order = await world.orderAt('picked_up', rider);
-  await ping(rider, STORE);
-  const downloads = [];
-  page.on('response', (response) => downloads.push(response.request().sizes()));
-  await page.route(/MapCanvas|road$/, () => undefined);
+for (const encoding of ['br', 'gzip'] as const) {
+  test(`status, ETA and PIN show after at most 100 kB of ${encoding}, before the map loads`, async ({
+    page,
+    world,
+  }) => {
+    const rider = await world.rider();
+    const order = await world.orderAt('picked_up', rider);
+    await ping(rider, STORE);
+    const downloads = [];
+    page.on('response', (response) => downloads.push(response.request().sizes()));
+    await page.setExtraHTTPHeaders({ 'accept-encoding': encoding });
+    await page.route(/MapCanvas|road$/, () => undefined);
 
-  await page.goto(linkOf(world, order), { waitUntil: 'commit' });
-  await expect(heading(page)).toHaveText('Sam is on the way');
-  await expect(page.getByText(/^Arriving around \d\d:\d\d$/)).toBeInViewport();
-  await expect(page.getByText(order.deliveryPin, { exact: true })).toBeInViewport();
-  const bytes = (await Promise.all(downloads)).reduce(
-    (sum, size) => sum + size.responseHeadersSize + size.responseBodySize,
-    0,
-  );
-  console.log(`The tracking page shows after ${bytes} bytes, headers included.`);
-  expect(bytes).toBeGreaterThan(10_000);
-  expect(bytes).toBeLessThanOrEqual(100_000);
-});
+    const response = await page.goto(linkOf(world, order), { waitUntil: 'commit' });
+    expect(response.headers()['content-encoding']).toBe(encoding);
+    await expect(heading(page)).toHaveText('Sam is on the way');
+    await expect(page.getByText(/^Arriving around \d\d:\d\d$/)).toBeInViewport();
+    await expect(page.getByText(order.deliveryPin, { exact: true })).toBeInViewport();
+    const bytes = (await Promise.all(downloads)).reduce(
+      (sum, size) => sum + size.responseHeadersSize + size.responseBodySize,
+      0,
+    );
+    console.log(`The tracking page shows after ${bytes} bytes of ${encoding}, headers included.`);
+    expect(bytes).toBeGreaterThan(10_000);
+    expect(bytes).toBeLessThanOrEqual(100_000);
+  });
+}
 
 test('with no socket and no WebGL, the page polls and catches up when it wakes', async ({
   page,

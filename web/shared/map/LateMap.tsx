@@ -2,7 +2,6 @@ import { Component, lazy, type ReactElement, Suspense } from 'react';
 
 import { palettes } from '../../../src/design-system';
 import { NO_INSETS } from '../../../src/design-system/mapFraming';
-import { baseMapColors } from '../../../src/design-system/mapLook';
 import type { MapCanvasProps } from './MapCanvas';
 
 const MapCanvas = lazy(async () => ({ default: (await import('./MapCanvas')).MapCanvas }));
@@ -27,7 +26,7 @@ export class LateMap extends Component<MapCanvasProps, { failed: boolean }> {
           inset: 0,
           overflow: 'hidden',
           isolation: 'isolate',
-          background: baseMapColors[scheme].ground,
+          background: palettes[scheme].fill,
         }}
       >
         {this.state.failed ? (
