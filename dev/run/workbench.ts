@@ -6,7 +6,7 @@ import { gatewayReceiver } from '../gateways/receiver';
 import type { Bench } from '../workbench/bench';
 import { workbenchRoutes } from '../workbench/routes';
 
-export const WORKBENCH_PATH = '/workbench';
+const WORKBENCH_PATH = '/workbench';
 export const GATEWAYS_PATH = '/gateways';
 
 /** Puts the workbench, the stand-in gateways and the app from Metro on one origin. */

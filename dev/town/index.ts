@@ -1,4 +1,4 @@
 export { locate as townPoint } from './ground';
-export type { Address, Places, Store } from './places';
+export type { Address, Places } from './places';
 export { readPlaces } from './realPlaces';
 export * from './town';

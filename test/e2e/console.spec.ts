@@ -1,9 +1,7 @@
-import { photoForm, samplePhoto } from '../server/harness';
+import { now, photoForm, samplePhoto } from '../server/harness';
 import { act, askSupport, caseOf, textsOf } from '../server/support/helpers';
 import { expect, expectAccessible, PASSWORD, saveScreenshots, START, test } from './harness';
 import { openDesk } from './openDesk';
-
-const now = () => new Date().toISOString();
 
 test.beforeEach(({ world }) => world.db.run('DELETE FROM support_tickets'));
 test.afterAll(({ world }) => world.db.run('DELETE FROM support_tickets'));

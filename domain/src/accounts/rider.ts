@@ -5,6 +5,12 @@ import { idSchema, instantSchema, pointSchema } from '../common/fields';
 export const vehicleSchema = z.enum(['bike', 'motorbike', 'car']);
 export type Vehicle = z.infer<typeof vehicleSchema>;
 
+export const VEHICLE_LABELS: Record<Vehicle, string> = {
+  bike: 'Bike',
+  motorbike: 'Motorbike',
+  car: 'Car',
+};
+
 const zoneSchema = z.object({
   id: z.string(),
   name: z.string(),

@@ -1,15 +1,11 @@
-import type { Rider, Vehicle } from '@pannier/domain';
+import { type Rider, VEHICLE_LABELS, vehicleSchema } from '@pannier/domain';
 import type { ReactElement } from 'react';
 
 import { Captioned, Segments } from '@/src/components/ui';
 
 import { useProfileChange } from './useProfileChange';
 
-const VEHICLES: { value: Vehicle; label: string }[] = [
-  { value: 'bike', label: 'Bike' },
-  { value: 'motorbike', label: 'Motorbike' },
-  { value: 'car', label: 'Car' },
-];
+const VEHICLES = vehicleSchema.options.map((value) => ({ value, label: VEHICLE_LABELS[value] }));
 
 interface VehicleChoiceProps {
   rider: Rider;

@@ -18,7 +18,7 @@ import {
 /** On disk, because Android may end the app while its camera is open. */
 const keptNote = defineKept('proofNote', z.string(), { perOrder: true });
 
-export type ProofMethod = 'pin' | 'photo';
+type ProofMethod = 'pin' | 'photo';
 export type PinObstacle = 'locked' | 'offline';
 
 interface ProofForm {

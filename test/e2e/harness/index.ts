@@ -1,6 +1,6 @@
 export { expect } from '@playwright/test';
 
-export { backdate, inMinutes, now, PASSWORD } from '../../server/harness';
+export { backdate, inMinutes, PASSWORD } from '../../server/harness';
 export * from './fixtures';
 export * from './looks';
 export type { Phone } from './phone';

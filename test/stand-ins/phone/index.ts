@@ -10,8 +10,6 @@ import { createNotifications } from './notifications';
 import { createSignal } from './signal';
 import { createKeychain, createStorage } from './storage';
 
-export type { Fate } from './signal';
-
 /** After the kill, a call has no effect, and no call that was under way ever returns. */
 function mortal<Service extends object>(service: Service, life: { over: boolean }): Service {
   const never = () => new Promise(() => {});

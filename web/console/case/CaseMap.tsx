@@ -66,7 +66,7 @@ export function CaseMap({ caseFile }: CaseMapProps): ReactElement {
           />
           {!following && (
             <Button icon={locateOutline} onClick={() => setFollowing(true)}>
-              Recentre
+              Re-centre
             </Button>
           )}
         </div>

@@ -1,4 +1,4 @@
-import { type CaseFile, formatMoney } from '@pannier/domain';
+import { type CaseFile, formatMoney, VEHICLE_LABELS } from '@pannier/domain';
 import type { ReactElement } from 'react';
 
 import { Badge, Button } from '../../shared';
@@ -7,7 +7,6 @@ import styles from './Case.module.css';
 import { PhoneLink } from './PhoneLink';
 import { REMEDIES, type Remedy } from './remedies';
 
-const VEHICLES = { bike: 'Bike', motorbike: 'Motorbike', car: 'Car' };
 const STATUS = { offline: 'Offline', online: 'Online', busy: 'On an order' };
 
 interface RiderSectionProps {
@@ -24,7 +23,7 @@ export function RiderSection({ caseFile, onRemedy }: RiderSectionProps): ReactEl
         <div>
           <h3>{rider.displayName}</h3>
           <p className="quiet">
-            {VEHICLES[rider.vehicleType]} · {zone.name}
+            {VEHICLE_LABELS[rider.vehicleType]} · {zone.name}
             {ratingAvg !== null && ` · Rated ${ratingAvg.toFixed(1)}`}
           </p>
         </div>

@@ -46,7 +46,7 @@ export function OrderMap({ tracking, places: { store, door } }: OrderMapProps): 
       {!following && (
         <div className={styles.recentre}>
           <Button variant="outline" icon={locateOutline} onClick={() => setFollowing(true)}>
-            Recentre
+            Re-centre
           </Button>
         </div>
       )}

@@ -20,7 +20,7 @@ const DEAD_LINKS: Record<number, NoticeProps> = {
   410: {
     icon: timeOutline,
     title: 'This link has expired',
-    message: `A link stops working ${LINK_LIFE_H} hours after its order ends, or once its details are deleted. The shop that you ordered from can still help.`,
+    message: `A link stops working ${LINK_LIFE_H} hours after its order ends, or once its details are deleted. The store that you ordered from can still help.`,
   },
 };
 
