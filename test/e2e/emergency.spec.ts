@@ -47,7 +47,9 @@ test('acceptance 9: Emergency on Navigation opens the dialler and shows in the c
   await expectAccessible(desk);
   await saveScreenshots(desk, 'console-emergency', [390, 1440]);
 
+  await desk.setViewportSize({ width: 390, height: 844 });
   await desk.getByRole('button', { name: 'Acknowledge' }).click();
+  await expect(beside.getByText('Alert from')).toBeInViewport();
   await expect(desk).toHaveTitle('Support · Pannier');
   await expect(page.getByText('An agent has seen your alert.')).toBeVisible();
   await page.getByRole('button', { name: "I'm safe" }).click();

@@ -57,7 +57,7 @@
 }
 
 .strip p {
-  flex: 1 6rem;
+  flex: 1 min(11rem, 70%);
 }
 
 .alarm {

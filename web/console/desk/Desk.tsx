@@ -56,8 +56,8 @@ export function Desk({ agent }: DeskProps): ReactElement {
           ) : (
             <Notice
               icon={chatbubblesOutline}
-              title="Choose a ticket"
-              message="The rider who has waited longest is at the top."
+              title="No ticket chosen"
+              message="The rider who has waited longest is always at the top of the inbox."
             >
               <p className="small">
                 <kbd>J</kbd> opens the first, and <kbd>?</kbd> lists every shortcut.

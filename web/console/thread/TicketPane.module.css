@@ -40,7 +40,7 @@
 
 @container (width < 48rem) {
   .pane {
-    grid-template: 'header' auto 'sides' auto 'body' minmax(0, 1fr) / minmax(0, 1fr);
+    grid-template: 'header' auto 'sides' auto 'body' minmax(15rem, 1fr) / minmax(0, 1fr);
   }
 
   .sides {

@@ -17,11 +17,13 @@ export function TicketPane({ ticketId, agentId }: TicketPaneProps): ReactElement
   const caseFile = useCaseFile(ticketId);
   const messages = useMessages(ticketId);
   // Only a narrow window has to choose.
-  const [side, setSide] = useState<'thread' | 'case'>('thread');
+  const [chosenSide, setSide] = useState<'thread' | 'case'>();
   if (!caseFile.data) return <NotLoaded query={caseFile} />;
   if (!messages.data) return <NotLoaded query={messages} />;
 
   const { ticket, rider } = caseFile.data;
+  // Whoever answers an emergency from a phone needs the rider's place and number first.
+  const side = chosenSide ?? (ticket.alert ? 'case' : 'thread');
   return (
     <TimeZoneContext value={rider.zone.timezone}>
       <div className={styles.pane} data-side={side}>

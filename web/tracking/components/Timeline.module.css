@@ -3,6 +3,7 @@
   display: flex;
   gap: 12px;
   align-items: flex-start;
+  overflow-wrap: normal;
 }
 
 .steps li:not(:last-child) {
