@@ -80,6 +80,7 @@ describe('the payout sheet', () => {
     const { payouts } = await openPayout();
     await type('60');
     shows('You have only €50.00 available.');
+    expect(screen.queryByText(/€59\.10/)).toBeNull();
     await type('9');
     expect(screen.queryByText(/You have only|smallest/)).toBeNull();
     await press(/^Pay out/);

@@ -63,8 +63,10 @@ export function PayoutSheet({
   }, [text, needsWord, locked, trigger, clearErrors]);
 
   const money = (minorUnits: number): string => formatMoney(minorUnits, currency);
-  const [fee, received] =
-    amount >= MIN_PAYOUT ? [payoutFee(amount), amount - payoutFee(amount)].map(money) : [];
+  const isPayable = amount >= MIN_PAYOUT && (locked || amount <= availableBalance);
+  const [fee, received] = isPayable
+    ? [payoutFee(amount), amount - payoutFee(amount)].map(money)
+    : [];
   const fill = (minorUnits: number): void => setValue('amount', plainAmount(minorUnits, currency));
   const pay = async (minorUnits: number): Promise<void> => {
     if (await send(minorUnits)) reset();
