@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import { Screen } from '@/src/components/layout';
+import { QueryView, Screen } from '@/src/components/layout';
 import { PermissionCheck } from '@/src/components/permissions';
-import { Banner, Bones, Row, RowGroup } from '@/src/components/ui';
-import { useConnection, useRider } from '@/src/store';
+import { Row, RowGroup } from '@/src/components/ui';
+import { useRider } from '@/src/store';
+import { riderApi } from '@/src/store/api/riderApi';
 
 import { About } from './About';
 import { AppearanceChoice } from './AppearanceChoice';
@@ -15,27 +16,20 @@ import { SignOutRow } from './SignOutRow';
 import { VehicleChoice } from './VehicleChoice';
 
 export function ProfileScreen(): ReactElement {
-  const rider = useRider();
-  const { reachable } = useConnection();
+  const query = { ...riderApi.useGetRiderQuery(), data: useRider() };
   const [deleting, setDeleting] = useState(false);
   return (
     <Screen title="Profile">
-      {rider ? (
-        <>
-          <RiderHeading rider={rider} />
-          <VehicleChoice rider={rider} />
-          <EmergencySettings rider={rider} />
-          <NotificationOptions rider={rider} />
-        </>
-      ) : reachable ? (
-        <Bones />
-      ) : (
-        <Banner
-          tone="warning"
-          icon="cloud-offline-outline"
-          message="Your details will show once there is a connection."
-        />
-      )}
+      <QueryView query={query}>
+        {(rider) => (
+          <>
+            <RiderHeading rider={rider} />
+            <VehicleChoice rider={rider} />
+            <EmergencySettings rider={rider} />
+            <NotificationOptions rider={rider} />
+          </>
+        )}
+      </QueryView>
       <AppearanceChoice />
       <PermissionCheck />
       <About />

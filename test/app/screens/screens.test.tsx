@@ -205,3 +205,17 @@ test('a setting that is not saved springs back and says why', async () => {
   expectText('Wait a moment and try again.');
   expect(screen.getByRole('radio', { name: 'Bike' })).toBeChecked();
 });
+
+test('a profile that did not load says why, and loads on another try', async () => {
+  const rig = setUp();
+  const recover = rig.server.route('GET /me', () => {
+    throw new Refusal(429, 'too_many_requests', 'Wait a moment and try again.');
+  });
+  await openApp({ rig, at: '/profile' });
+  await pass(100);
+  expectText('Wait a moment and try again.');
+
+  recover();
+  await tap('Try again');
+  expect(screen.getByRole('radio', { name: 'Bike' })).toBeChecked();
+});
