@@ -88,6 +88,9 @@ test('acceptance 6: after three wrong PINs only a photo is left', async ({
   const order = await world.orderAt('near_customer', rider, { delivery_pin: '4821' });
   await phone.open({ rider, path: `/orders/${order.id}/proof` });
 
+  await button(page, 'Confirm delivery').click();
+  await expect(page.getByLabel('Four-digit PIN')).toBeFocused();
+
   for (const answer of ['2 tries left', '1 try left', 'Too many wrong PINs']) {
     await page.getByLabel('Four-digit PIN').fill('1111');
     await button(page, 'Confirm delivery').click();

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import OTPTextView from 'react-native-otp-textinput';
 
@@ -49,6 +49,13 @@ export function CodeBoxes({
 }: CodeBoxesProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const caret = focused ? Math.min(value.length, length - 1) : undefined;
+  const field = useRef<OTPTextView>(null);
+
+  // Focus brings the boxes into view, where a small screen had them and their error out of sight.
+  useEffect(() => {
+    if (error) field.current?.inputs[0]?.focus();
+  }, [error]);
+
   return (
     <View className="gap-2">
       <View>
@@ -69,6 +76,7 @@ export function CodeBoxes({
           ))}
         </View>
         <OTPTextView
+          ref={field}
           aria-label={label}
           inputCount={1}
           inputCellLength={MAX_PASTE_LENGTH}
