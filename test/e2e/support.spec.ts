@@ -101,8 +101,12 @@ test('a rider reports missing items, waits out a customer and fails the order', 
   await expect(page.getByRole('button', { name: 'Mark as not delivered' })).toBeHidden();
   await saveScreenshots(page, 'waiting');
   await page.getByRole('button', { name: 'Report issue' }).click();
-  await expect(page.getByRole('button', { name: "Can't continue" })).toBeVisible();
-  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: "Can't continue" }).click();
+  await page.getByRole('radio', { name: "I'm unwell" }).click();
+  await page.getByRole('button', { name: 'End this order' }).click();
+  await expect(page.getByText("Reason: I'm unwell")).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Keep the order' }).click();
 
   await world.db.run(
     'UPDATE support_tickets SET wait_ends_at = now() WHERE wait_ends_at IS NOT NULL',

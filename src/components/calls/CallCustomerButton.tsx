@@ -2,7 +2,7 @@ import type { Order } from '@pannier/domain';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { Button, Dialog } from '@/src/components/ui';
+import { Banner, Button, useAnnouncement } from '@/src/components/ui';
 import { useServices } from '@/src/providers/ServicesProvider';
 import { describeError } from '@/src/store';
 import { useRequestCallMutation } from '@/src/store/api/callsApi';
@@ -17,8 +17,10 @@ export function CallCustomerButton({ order }: CallCustomerButtonProps): ReactEle
   const { links } = useServices();
   const [requestCall, { isLoading }] = useRequestCallMutation();
   const [problem, setProblem] = useState<string>();
+  useAnnouncement(problem);
 
   async function call(): Promise<void> {
+    setProblem(undefined);
     const { data, error } = await requestCall(order.id);
     if (!data) return setProblem(describeError(error));
     await links
@@ -36,21 +38,21 @@ export function CallCustomerButton({ order }: CallCustomerButtonProps): ReactEle
 
   return (
     <>
+      {/* Above the button, since what lies below it may be out of sight. */}
+      {problem !== undefined && (
+        <Banner
+          tone="warning"
+          title="The call could not be placed"
+          message={problem}
+          action={{ label: 'Ask support', onPress: askSupport }}
+        />
+      )}
       <Button
         variant="secondary"
         icon="call-outline"
         label="Call customer"
         busy={isLoading}
         onPress={call}
-      />
-      <Dialog
-        visible={problem !== undefined}
-        title="The call could not be placed"
-        message={problem}
-        confirmLabel="Ask support"
-        cancelLabel="Close"
-        onConfirm={askSupport}
-        onCancel={() => setProblem(undefined)}
       />
     </>
   );

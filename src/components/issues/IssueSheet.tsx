@@ -43,6 +43,12 @@ export function IssueSheet({ order, visible, onClose }: IssueSheetProps): ReactE
     }
   });
 
+  const keepOrder = (): void => {
+    setReasonToConfirm(undefined);
+    choose(null);
+    onClose();
+  };
+
   const footer = topic && (
     <>
       <FieldError message={formState.errors.root?.message} />
@@ -66,21 +72,22 @@ export function IssueSheet({ order, visible, onClose }: IssueSheetProps): ReactE
   );
 
   return (
-    <Sheet
-      visible={visible}
-      title={topic ? TOPICS[topic].title : 'Report issue'}
-      onClose={onClose}
-      footer={footer}
-    >
-      {!topic && <TopicList order={order} onChoose={choose} />}
-      {topic && <ReasonFields topic={topic} control={control} />}
+    <>
+      <Sheet
+        visible={visible && reasonToConfirm === undefined}
+        title={topic ? TOPICS[topic].title : 'Report issue'}
+        onClose={onClose}
+        footer={footer}
+      >
+        {topic ? (
+          <ReasonFields topic={topic} control={control} />
+        ) : (
+          <TopicList order={order} onChoose={choose} />
+        )}
+      </Sheet>
       {reasonToConfirm !== undefined && (
-        <FailDialog
-          orderId={order.id}
-          reason={reasonToConfirm}
-          onCancel={() => setReasonToConfirm(undefined)}
-        />
+        <FailDialog orderId={order.id} reason={reasonToConfirm} onCancel={keepOrder} />
       )}
-    </Sheet>
+    </>
   );
 }

@@ -32,6 +32,8 @@ export function FormScroll(props: ScrollViewProps): ReactElement {
       ref={scroll}
       innerViewRef={content}
       keyboardShouldPersistTaps="handled"
+      // Content that is only text could otherwise not be scrolled by keys.
+      tabIndex={0}
       onLayout={Platform.OS === 'ios' ? revealField : undefined}
       {...props}
     />
