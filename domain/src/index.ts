@@ -4,6 +4,7 @@ export {
   type Rider,
   riderSchema,
   type Vehicle,
+  VEHICLE_LABELS,
   vehicleSchema,
   type Zone,
 } from './accounts/rider';

@@ -81,7 +81,7 @@ test('an alternative is chosen by its button or on the map, and the server is to
   phone,
   world,
 }) => {
-  const { routes, reported } = await navigate(page, phone, world);
+  const { rider, routes, reported } = await navigate(page, phone, world);
   await expect.poll(() => reported).toEqual([routes[0].polyline]);
   await expect(page.getByRole('link', { name: /OpenStreetMap/ })).toBeVisible();
   await saveScreenshots(page, 'navigation-start');
@@ -103,6 +103,18 @@ test('an alternative is chosen by its button or on the map, and the server is to
     .last()
     .click();
   await expect.poll(() => reported.at(-1)).toBe(routes[0].polyline);
+
+  await test.step('a full panel on a short screen covers neither Emergency nor the next step', async () => {
+    await page.setViewportSize({ width: 320, height: 420 });
+    await world.order({ rider_id: rider.id });
+    await expect(page.getByRole('button', { name: /New offer/ })).toBeInViewport();
+    await expect(page.getByRole('button', { name: 'Arrived at customer' })).toBeInViewport({
+      ratio: 1,
+    });
+    for (const name of ['Emergency', 'Mute directions']) {
+      await page.getByRole('button', { name }).click({ trial: true });
+    }
+  });
 });
 
 test('40 m off the route changes nothing, and 60 m off re-routes along the heading', async ({

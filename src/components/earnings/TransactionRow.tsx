@@ -2,7 +2,14 @@ import { formatMoneyChange, type Transaction } from '@pannier/domain';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { type IconName, IconTile, Text, type TextColor, type Tone } from '@/src/components/ui';
+import {
+  type IconName,
+  IconTile,
+  Text,
+  type TextColor,
+  type Tone,
+  useIsCramped,
+} from '@/src/components/ui';
 import { useTimes } from '@/src/hooks/useTimes';
 import { classes } from '@/src/utils/classes';
 
@@ -35,11 +42,12 @@ export function TransactionRow({
   onOpenPayout,
 }: TransactionRowProps): ReactElement {
   const { clock } = useTimes();
+  const isCramped = useIsCramped();
   const { name, icon, tone } = TYPES[type];
   const failed = status === 'failed';
   const content = (
     <>
-      <IconTile icon={icon} tone={tone} />
+      {!isCramped && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1">
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <Text variant="strong">{name}</Text>

@@ -21,7 +21,7 @@ export function DeliveryRow({ delivery, currency, onPress }: DeliveryRowProps): 
     <Pressable role="button" onPress={onPress} className="px-gutter active:bg-fill">
       <View className="gap-1 border-b border-line py-3">
         <View className="flex-row gap-3">
-          <Text variant="strong" numberOfLines={1} className="flex-1">
+          <Text variant="strong" numberOfLines={2} className="flex-1">
             {storeName}
           </Text>
           <Text variant="strong" tabular>

@@ -64,10 +64,10 @@ export function DutySwitch({ onDuty, onLocationNeeded }: DutySwitchProps): React
         )}
       </View>
       <View className="flex-1">
-        <Text variant="subheading" color={color} maxFontSizeMultiplier={1.5}>
+        <Text variant="subheading" color={color}>
           {onDuty ? 'Online' : 'Offline'}
         </Text>
-        <Text variant="detail" color={color} maxFontSizeMultiplier={1.5}>
+        <Text variant="detail" color={color}>
           {needsLocation ? 'Location is needed first' : describeDuty(onDuty, activeCount)}
         </Text>
       </View>

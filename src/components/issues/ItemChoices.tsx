@@ -2,7 +2,8 @@ import type { OrderItem } from '@pannier/domain';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Badge, Icon, Text } from '@/src/components/ui';
+import { ItemLine } from '@/src/components/orders/ItemLine';
+import { Icon } from '@/src/components/ui';
 
 interface ItemChoicesProps {
   items: OrderItem[];
@@ -14,7 +15,7 @@ interface ItemChoicesProps {
 export function ItemChoices({ items, ticked, onChange }: ItemChoicesProps): ReactElement {
   return (
     <View>
-      {items.map(({ name, qty, perishable }, place) => {
+      {items.map((item, place) => {
         const isTicked = ticked.includes(place);
         return (
           <Pressable
@@ -31,13 +32,7 @@ export function ItemChoices({ items, ticked, onChange }: ItemChoicesProps): Reac
               size={26}
               color={isTicked ? 'accent' : 'edge'}
             />
-            <Text className="flex-1">
-              <Text variant="strong" color="muted" tabular>
-                {qty}×
-              </Text>{' '}
-              {name}
-            </Text>
-            {perishable && <Badge icon="snow" label="Chilled" />}
+            <ItemLine item={item} />
           </Pressable>
         );
       })}

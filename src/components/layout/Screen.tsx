@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FormScroll } from '@/src/components/ui';
+import { FormScroll, Pinned } from '@/src/components/ui';
 
 import { TopBar } from './TopBar';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -70,7 +70,7 @@ export function Screen({
             <View className="flex-1">{children}</View>
           )}
           {footer ? (
-            <View className="gap-2 border-t border-line px-gutter py-3">{footer}</View>
+            <Pinned className="gap-2 border-t border-line px-gutter py-3">{footer}</Pinned>
           ) : null}
         </View>
       </KeyboardAvoidingView>

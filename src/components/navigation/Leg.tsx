@@ -46,7 +46,8 @@ export function Leg({ order, stop }: LegProps): ReactElement {
       >
         <TurnCard journey={journey} stop={stop} words={words} />
       </View>
-      <View pointerEvents="box-none" className="flex-1 justify-between px-2 pb-7 pt-2">
+      {/* This never shrinks, so a tall panel scrolls and does not cover Emergency. */}
+      <View pointerEvents="box-none" className="grow justify-between gap-2 px-2 pb-7 pt-2">
         <View pointerEvents="box-none" className="flex-row-reverse items-start justify-between">
           <EmergencyButton floating />
           {!stop.reached && <ThenTurn journey={journey} />}
@@ -54,7 +55,7 @@ export function Leg({ order, stop }: LegProps): ReactElement {
         <MapControls viewpoint={viewpoint} onViewpoint={setViewpoint} />
       </View>
       <View
-        className="rounded-t-sheet border-t border-line bg-card"
+        className="shrink rounded-t-sheet border-t border-line bg-card"
         style={{ paddingBottom: safe.bottom }}
         onLayout={({ nativeEvent }) => setBottom(nativeEvent.layout.height)}
       >

@@ -26,7 +26,7 @@ export function TrafficAhead({ journey }: TrafficAheadProps): ReactElement | nul
   const remark = reachable ? jam : 'offline';
   if (!remark) return null;
   return (
-    <Text variant="label" color={REMARKS[remark].color} maxFontSizeMultiplier={1.4}>
+    <Text variant="label" color={REMARKS[remark].color}>
       {REMARKS[remark].words}
     </Text>
   );

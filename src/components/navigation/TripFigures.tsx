@@ -82,7 +82,7 @@ export function TripFigures({ journey, stop }: TripFiguresProps): ReactElement {
         {onTime && <Badge tone="success" icon="checkmark" label="On time" />}
       </View>
       <View className={row}>
-        <Text variant="detail" color="muted" tabular maxFontSizeMultiplier={1.4}>
+        <Text variant="detail" color="muted" tabular>
           {time !== undefined && `Arrive ${clock(arrivalMinute * MINUTE_MS)} · `}
           {stop.kind === 'dropoff' ? 'Due' : 'Deliver by'} {clock(stop.dueAt)}
         </Text>

@@ -1,12 +1,13 @@
 import type { Order, Stop } from '@pannier/domain';
 import { type ReactElement, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 
+import { CustomerWait } from '@/src/components/issues';
 import { useGoBack } from '@/src/components/layout';
 import { BagLabel, NextAction, OfferBar } from '@/src/components/orders';
 import type { StopWords } from '@/src/components/plan';
 import { SyncNotices } from '@/src/components/sync';
-import { Divider, Icon, IconButton, Text } from '@/src/components/ui';
+import { Divider, Icon, IconButton, Pinned, Text } from '@/src/components/ui';
 import { hasArrived, type Journey } from '@/src/services/journey';
 
 import { JourneyNotice } from './JourneyNotice';
@@ -28,46 +29,53 @@ export function TripPanel({ journey, order, stop, words }: TripPanelProps): Reac
   const [sheetOpen, setSheetOpen] = useState(false);
   const arrived = useJourneyState(journey, hasArrived) || stop.reached;
   return (
-    <View className="gap-2 px-gutter py-3">
-      <SyncNotices newestOnly />
-      <OfferBar />
-      {order.state === 'at_store' && order.pickupCode ? (
-        <BagLabel code={order.pickupCode} customerFirstName={order.customerFirstName} />
-      ) : null}
-      {!arrived && (
-        <>
-          <JourneyNotice journey={journey} />
-          <RouteChoices journey={journey} />
-          <TripFigures journey={journey} stop={stop} />
-          <Divider />
-        </>
-      )}
-      <Pressable
-        role="button"
-        onPress={() => setSheetOpen(true)}
-        className="min-h-target flex-row items-center gap-1 active:opacity-60"
+    <Pinned className="shrink gap-2 py-3">
+      <ScrollView
+        alwaysBounceVertical={false}
+        className="grow-0"
+        contentContainerClassName="gap-2 px-gutter"
       >
-        <View className="flex-1 pr-2">
-          <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {words.name}
+        <SyncNotices newestOnly />
+        <OfferBar />
+        <CustomerWait order={order} />
+        {order.state === 'at_store' && order.pickupCode ? (
+          <BagLabel code={order.pickupCode} customerFirstName={order.customerFirstName} />
+        ) : null}
+        {!arrived && (
+          <>
+            <JourneyNotice journey={journey} />
+            <RouteChoices journey={journey} />
+            <TripFigures journey={journey} stop={stop} />
+            <Divider />
+          </>
+        )}
+        <Pressable
+          role="button"
+          onPress={() => setSheetOpen(true)}
+          className="min-h-target flex-row items-center gap-1 active:opacity-60"
+        >
+          <View className="flex-1 pr-2">
+            <Text variant="strong" numberOfLines={1}>
+              {words.name}
+            </Text>
+            {words.address ? (
+              <Text variant="detail" color="muted" numberOfLines={3}>
+                {words.address}
+              </Text>
+            ) : null}
+            {arrived && words.notes ? (
+              <Text variant="detail" numberOfLines={3} className="pt-1">
+                {words.notes}
+              </Text>
+            ) : null}
+          </View>
+          <Text variant="label" color="accent">
+            More
           </Text>
-          {words.address ? (
-            <Text variant="detail" color="muted" numberOfLines={3} maxFontSizeMultiplier={1.4}>
-              {words.address}
-            </Text>
-          ) : null}
-          {arrived && words.notes ? (
-            <Text variant="detail" numberOfLines={3} maxFontSizeMultiplier={1.4} className="pt-1">
-              {words.notes}
-            </Text>
-          ) : null}
-        </View>
-        <Text variant="label" color="accent" maxFontSizeMultiplier={1.4}>
-          More
-        </Text>
-        <Icon name="chevron-up" size={18} color="accent" />
-      </Pressable>
-      <View className="flex-row items-center gap-3">
+          <Icon name="chevron-up" size={18} color="accent" />
+        </Pressable>
+      </ScrollView>
+      <View className="flex-row items-center gap-3 px-gutter">
         <IconButton
           large
           variant="secondary"
@@ -84,6 +92,6 @@ export function TripPanel({ journey, order, stop, words }: TripPanelProps): Reac
         stop={stop}
         words={words}
       />
-    </View>
+    </Pinned>
   );
 }

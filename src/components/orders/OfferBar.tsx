@@ -20,7 +20,7 @@ export function OfferBar(): ReactElement | null {
       className="min-h-target flex-row items-center gap-2 rounded-card border border-accent bg-accent-soft px-3 py-1.5 active:opacity-70"
     >
       <View className="flex-1">
-        <Text variant="strong" tabular numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <Text variant="strong" tabular numberOfLines={1}>
           New offer · {formatMoney(offer.basePay, offer.currency)}
         </Text>
         <OfferTimer expiresAt={offer.offerExpiresAt} />

@@ -32,12 +32,7 @@ export function OrderClosed({ children }: PropsWithChildren): ReactElement {
           <OfferBar />
           {next ? (
             <>
-              <Text
-                variant="strong"
-                numberOfLines={2}
-                maxFontSizeMultiplier={1.4}
-                className="text-center"
-              >
+              <Text variant="strong" numberOfLines={2} className="text-center">
                 Next: {describeStop(next.order, next.kind).task}
               </Text>
               <View className="flex-row items-center gap-2">

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { StopCard } from './StopCard';
 
+const RIGHT_HERE_M = 30;
+
 interface PickupCardProps {
   order: Order;
 }
@@ -10,6 +12,7 @@ interface PickupCardProps {
 function captionFor({ state, distanceToStoreM }: Order): string {
   if (isOnBoard(state)) return 'Picked up at';
   if (state === 'at_store' || distanceToStoreM === null) return 'Pick-up';
+  if (distanceToStoreM < RIGHT_HERE_M) return 'Pick-up · right here';
   return `Pick-up · ${formatDistance(distanceToStoreM)} away`;
 }
 

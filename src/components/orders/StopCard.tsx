@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, type IconName, IconTile, Text } from '@/src/components/ui';
+import { Card, type IconName, IconTile, Text, useIsCramped } from '@/src/components/ui';
 
 import { StopNotes } from './StopNotes';
 
@@ -25,10 +25,11 @@ export function StopCard({
   current,
   children,
 }: StopCardProps): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <Card>
       <View className="flex-row gap-3">
-        <IconTile icon={icon} solid={current} />
+        {!isCramped && <IconTile icon={icon} solid={current} />}
         <View className="flex-1 gap-0.5">
           <Text variant="caption" color="muted">
             {caption}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Badge, Row, RowGroup } from '@/src/components/ui';
+import { Row, RowGroup } from '@/src/components/ui';
 import { usePermissions } from '@/src/store';
 
 import { usePermissionMends } from './usePermissionMends';
@@ -42,14 +42,14 @@ export function PermissionCheck(): ReactElement {
             key={row.title}
             {...row}
             detail={fault}
-            trailing={<Badge tone="warning" label={mend.label} />}
+            badge={{ tone: 'warning', label: mend.label }}
             onPress={mend.onPress}
           />
         ) : (
           <Row
             key={row.title}
             {...row}
-            trailing={<Badge tone="success" icon="checkmark" label="Allowed" />}
+            badge={{ tone: 'success', icon: 'checkmark', label: 'Allowed' }}
           />
         ),
       )}

@@ -2,7 +2,7 @@ import { formatDuration } from '@pannier/domain';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Text } from '@/src/components/ui';
+import { Text, useIsCramped } from '@/src/components/ui';
 import { useTimes } from '@/src/hooks/useTimes';
 import { classes } from '@/src/utils/classes';
 
@@ -20,6 +20,7 @@ interface PlannedStopRowProps {
 export function PlannedStopRow({ stop, place, last, onPress }: PlannedStopRowProps): ReactElement {
   const { order, kind, etaAt, lateS } = stop;
   const { clock } = useTimes();
+  const isCramped = useIsCramped();
   const next = place === 1;
   return (
     <Pressable
@@ -41,25 +42,32 @@ export function PlannedStopRow({ stop, place, last, onPress }: PlannedStopRowPro
         </View>
         <View className={classes('w-0.5 flex-1 bg-line', last && 'opacity-0')} />
       </View>
-      <View className="flex-1 py-2">
-        <Text variant={next ? 'strong' : 'body'} numberOfLines={2}>
-          {describeStop(order, kind).task}
-        </Text>
-        <Text variant="detail" color="muted" numberOfLines={1}>
-          {kind === 'pickup'
-            ? `For ${order.customerFirstName}`
-            : `Due ${clock(order.dueAt)} · ${order.dropArea}`}
-        </Text>
-      </View>
-      <View className="items-end">
-        <Text variant="strong" tabular maxFontSizeMultiplier={1.4}>
-          {clock(etaAt)}
-        </Text>
-        {lateS > 0 && (
-          <Text variant="caption" color="warning" maxFontSizeMultiplier={1.4}>
-            {formatDuration(lateS)} late
-          </Text>
+      <View
+        className={classes(
+          'flex-1 py-2',
+          !isCramped && 'flex-row items-center justify-between gap-3',
         )}
+      >
+        <View className="shrink">
+          <Text variant={next ? 'strong' : 'body'} numberOfLines={3}>
+            {describeStop(order, kind).task}
+          </Text>
+          <Text variant="detail" color="muted" numberOfLines={2}>
+            {kind === 'pickup'
+              ? `For ${order.customerFirstName}`
+              : `Due ${clock(order.dueAt)} · ${order.dropArea}`}
+          </Text>
+        </View>
+        <View className={classes(!isCramped && 'items-end')}>
+          <Text variant="strong" tabular>
+            {clock(etaAt)}
+          </Text>
+          {lateS > 0 && (
+            <Text variant="caption" color="warning">
+              {formatDuration(lateS)} late
+            </Text>
+          )}
+        </View>
       </View>
     </Pressable>
   );

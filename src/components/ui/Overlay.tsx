@@ -8,6 +8,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { GUTTER } from '@/src/design-system';
 import { classes } from '@/src/utils/classes';
 
+import { MAX_TEXT_SCALE, TextScaleLimit } from './Text';
 import { ThemeScope } from './ThemeScope';
 
 interface OverlayProps {
@@ -46,7 +47,7 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
                 onPress={onClose}
                 className="absolute inset-0 web:outline-none"
               />
-              {children}
+              <TextScaleLimit value={MAX_TEXT_SCALE}>{children}</TextScaleLimit>
             </View>
           </KeyboardAvoidingView>
         </View>
@@ -54,7 +55,7 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
     </ThemeScope>
   );
 
-  // iOS changes one modal at a time: a dialog that closes with its sheet would leave that frozen.
+  // iOS changes one modal at a time: one that opens as another closes would never show.
   if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
   return (
     <Modal

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { Icon } from './Icon';
 import { type RowContent, RowFrame } from './RowFrame';
@@ -6,11 +6,10 @@ import { Text } from './Text';
 
 export interface RowProps extends RowContent {
   value?: string;
-  trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export function Row({ value, trailing, ...row }: RowProps): ReactElement {
+export function Row({ value, ...row }: RowProps): ReactElement {
   return (
     <RowFrame role="button" {...row}>
       {value !== undefined && (
@@ -18,7 +17,6 @@ export function Row({ value, trailing, ...row }: RowProps): ReactElement {
           {value}
         </Text>
       )}
-      {trailing}
       {row.onPress && <Icon name="chevron-forward" size={18} color="muted" />}
     </RowFrame>
   );

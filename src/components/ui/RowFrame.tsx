@@ -3,6 +3,7 @@ import { Pressable, View, type ViewProps } from 'react-native';
 
 import { classes } from '@/src/utils/classes';
 
+import { Badge, type BadgeProps } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -12,6 +13,8 @@ export interface RowContent {
   title: string;
   detail?: string;
   icon?: IconName;
+  /** Beside the words, or under them when they need the room. */
+  badge?: BadgeProps;
   danger?: boolean;
   disabled?: boolean;
 }
@@ -26,6 +29,7 @@ export function RowFrame({
   title,
   detail,
   icon,
+  badge,
   danger,
   children,
   ...control
@@ -33,13 +37,16 @@ export function RowFrame({
   const content = (
     <>
       {icon && <Icon name={icon} color={danger ? 'danger' : 'accent'} />}
-      <View className="flex-1 gap-0.5">
-        <Text color={danger ? 'danger' : 'ink'}>{title}</Text>
-        {detail !== undefined && (
-          <Text variant="detail" color="muted">
-            {detail}
-          </Text>
-        )}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <View className="shrink gap-0.5">
+          <Text color={danger ? 'danger' : 'ink'}>{title}</Text>
+          {detail !== undefined && (
+            <Text variant="detail" color="muted">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {badge && <Badge {...badge} />}
       </View>
       {children}
     </>

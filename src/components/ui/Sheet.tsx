@@ -15,6 +15,7 @@ import { motion } from '@/src/design-system';
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { Pinned } from './Pinned';
 import { Text } from './Text';
 
 const RISE = { duration: motion.settle, easing: Easing.out(Easing.cubic) };
@@ -79,7 +80,7 @@ export function Sheet({
           <FormScroll alwaysBounceVertical={false} contentContainerClassName="gap-4 px-gutter pb-4">
             {children}
           </FormScroll>
-          {footer ? <View className="gap-2 px-gutter pb-4 pt-1">{footer}</View> : null}
+          {footer ? <Pinned className="gap-2 px-gutter pb-4 pt-1">{footer}</Pinned> : null}
         </View>
       </Animated.View>
     </Overlay>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, useContext } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -11,6 +11,7 @@ import { classes } from '@/src/utils/classes';
 import { TEXT_COLORS, type TextColor } from './tones';
 
 export const MAX_TEXT_SCALE = 2;
+export const TextScaleLimit = createContext(MAX_TEXT_SCALE);
 
 const VARIANTS: Record<TypeStyle, string> = {
   giant: 'text-giant',
@@ -42,9 +43,10 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactElement {
+  const maxScale = useContext(TextScaleLimit);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={maxScale}
       className={classes(VARIANTS[variant], TEXT_COLORS[color], className)}
       style={tabular ? [TABULAR, style] : style}
       {...rest}

@@ -52,6 +52,15 @@ test('shows and speaks the next turn until muted, and holds the screen awake unt
   expect(phone.awakeHolds).toBe(0);
 });
 
+test('an issue is reported without leaving the route', async () => {
+  const rig = setUpRouting();
+  await navigate(rig, rig.server.orderAt('picked_up', TO_DOOR));
+  for (const name of [/More/, 'Report issue', 'Running late', 'Tell support']) await press(name);
+  expect(rig.server.calls('POST /orders/:id/issues')).toMatchObject([
+    { body: { kind: 'running_late' } },
+  ]);
+});
+
 test("tells of the other order's cancellation without leaving the route", async () => {
   const rig = setUpRouting();
   const other = rig.server.orderAt('accepted');
