@@ -59,12 +59,12 @@ export function TripPanel({ journey, order, stop, words }: TripPanelProps): Reac
               {words.name}
             </Text>
             {words.address ? (
-              <Text variant="detail" color="muted" numberOfLines={3}>
+              <Text variant="detail" color="muted" numberOfLines={arrived ? undefined : 3}>
                 {words.address}
               </Text>
             ) : null}
             {arrived && words.notes ? (
-              <Text variant="detail" numberOfLines={3} className="pt-1">
+              <Text variant="detail" className="pt-1">
                 {words.notes}
               </Text>
             ) : null}
