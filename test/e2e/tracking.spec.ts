@@ -146,7 +146,9 @@ for (const encoding of ['br', 'gzip'] as const) {
     const downloads = [];
     page.on('response', (response) => downloads.push(response.request().sizes()));
     await page.setExtraHTTPHeaders({ 'accept-encoding': encoding });
+    // These start only once the page shows.
     await page.route(/MapCanvas|road$/, () => undefined);
+    await page.routeWebSocket('**/ws', () => undefined);
 
     const response = await page.goto(linkOf(world, order), { waitUntil: 'commit' });
     expect(response.headers()['content-encoding']).toBe(encoding);

@@ -6,7 +6,11 @@ import { brotliCompress, gzip } from 'node:zlib';
 import type { Plugin } from 'vite';
 
 const TEXT_FILE = /\.(html|css|m?js|svg)$/;
-const ENCODERS = { br: promisify(brotliCompress), gz: promisify(gzip) };
+const ENCODERS = {
+  br: promisify(brotliCompress),
+  // Less memory means shorter blocks, each with codes that fit its own library or icons.
+  gz: (content: Buffer) => promisify(gzip)(content, { level: 9, memLevel: 6 }),
+};
 
 async function writeCompressedCopies(path: string): Promise<void> {
   const content = await readFile(path);

@@ -1,7 +1,6 @@
 import { Component, lazy, type ReactElement, Suspense } from 'react';
 
 import { palettes } from '../../../src/design-system';
-import { NO_INSETS } from '../../../src/design-system/mapFraming';
 import type { MapCanvasProps } from './MapCanvas';
 
 const MapCanvas = lazy(async () => ({ default: (await import('./MapCanvas')).MapCanvas }));
@@ -18,7 +17,7 @@ export class LateMap extends Component<MapCanvasProps, { failed: boolean }> {
   }
 
   override render(): ReactElement {
-    const { scheme, insets = NO_INSETS } = this.props;
+    const { scheme, insets } = this.props;
     return (
       <div
         style={{
@@ -33,7 +32,7 @@ export class LateMap extends Component<MapCanvasProps, { failed: boolean }> {
           <p
             style={{
               position: 'absolute',
-              ...insets,
+              ...(insets ?? { inset: 0 }),
               display: 'grid',
               placeItems: 'center',
               margin: 16,
