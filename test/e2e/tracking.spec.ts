@@ -203,6 +203,39 @@ test('with no socket and no WebGL, the page polls and catches up when it wakes',
   }).toPass();
 });
 
+test('the page asks little while positions come, and asks again when they stop', async ({
+  page,
+  world,
+}) => {
+  const rider = await world.rider();
+  const order = await world.orderAt('picked_up', rider);
+  const asked = { polls: 0, pings: 0 };
+  page.on('response', (reply) => {
+    if (reply.url().endsWith(`/tracking/${order.trackingToken}`)) asked.polls += 1;
+  });
+  page.on('websocket', (socket) =>
+    socket.on('framesent', ({ payload }) => (asked.pings += Number(payload.includes('"ping"')))),
+  );
+  await expect.poll(() => world.db.run("SELECT FROM jobs WHERE kind LIKE 'notice.%'")).toBe(0);
+  await withoutWebGl(page);
+  await page.clock.install();
+  await page.goto(linkOf(world, order));
+  await expect.poll(() => asked.polls).toBeGreaterThanOrEqual(2);
+
+  const pollsAtFirst = asked.polls;
+  for (let km = 9; km > 1; km -= 1) {
+    await ping(rider, northOf(DOOR, km * 1000 + 500));
+    await expect(page.getByText(`${km}.5 km away`)).toBeVisible();
+    await page.clock.fastForward(9000);
+  }
+  expect(asked.polls).toBe(pollsAtFirst);
+  expect(asked.pings).toBeGreaterThan(0);
+  expect(asked.pings).toBeLessThan(6);
+
+  await page.clock.fastForward(60_000);
+  await expect.poll(() => asked.polls).toBeGreaterThan(pollsAtFirst);
+});
+
 test('the page is honest about a late, waiting, failed or cancelled order', async ({
   page,
   world,

@@ -8,6 +8,9 @@ import {
 } from '@pannier/domain';
 import ReconnectingSocket from 'partysocket/ws';
 
+// The server ends a socket that says nothing for 90 s, and a hidden tab beats once a minute.
+const LONGEST_QUIET_MS = 25 * SECOND_MS;
+
 export type Credentials = Omit<Extract<ClientEvent, { type: 'hello' }>, 'type'>;
 
 export interface SocketListeners<Event> {
@@ -39,9 +42,15 @@ export function openLiveSocket<Event>(
 
   // Beats are counted, not timed, because a hidden tab's timers run late.
   let unanswered = false;
+  let hadNews = false;
+  let pingedAt = Date.now();
   const heartbeat = setInterval(() => {
     if (unanswered) socket.reconnect();
-    else unanswered = send({ type: 'ping' });
+    else if (!hadNews || Date.now() - pingedAt > LONGEST_QUIET_MS) {
+      unanswered = send({ type: 'ping' });
+      pingedAt = Date.now();
+    }
+    hadNews = false;
   }, HEARTBEAT_INTERVAL_S * SECOND_MS);
 
   function close(): void {
@@ -53,7 +62,9 @@ export function openLiveSocket<Event>(
   socket.onopen = () => send({ type: 'hello', ...credentials });
   socket.onmessage = ({ data }) => {
     unanswered = false;
-    listeners.onEvent(JSON.parse(data));
+    const event = JSON.parse(data);
+    hadNews ||= event.type === 'position';
+    listeners.onEvent(event);
   };
   socket.onclose = ({ code }) => {
     unanswered = false;

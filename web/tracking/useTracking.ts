@@ -4,7 +4,7 @@ import {
   type Tracking,
   type TrackingProgress,
 } from '@pannier/domain';
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { request, useLiveSocket } from '../shared';
@@ -27,11 +27,20 @@ interface LiveTracking {
 /** Keeps a loaded order current: by socket, or by polling while that is down. */
 export function useLiveTracking(fetched: Tracking): LiveTracking {
   const [progress, setProgress] = useState<TrackingProgress>();
+  const client = useQueryClient();
+
+  function follow(news: TrackingProgress): void {
+    setProgress(news);
+    // Marking the order as fresh puts off its next poll.
+    const { queryKey } = trackingQuery;
+    if (!client.getQueryState(queryKey)?.error) client.setQueryData(queryKey, (same) => same);
+  }
+
   const { live } = useLiveSocket<CustomerEvent>(
     { trackingToken },
     {
       onEvent: (event) => {
-        if (event.type === 'position') setProgress(event);
+        if (event.type === 'position') follow(event);
         if (event.type === 'ready' || event.type === 'order_update') void query.refetch();
       },
       onRefused: () => void query.refetch(),

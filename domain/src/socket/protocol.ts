@@ -1,6 +1,6 @@
 export const SOCKET_PATH = '/ws';
 
-/** A page sends `ping` this often. Any client reconnects once it has heard nothing for the limit. */
+/** A page with no news sends `ping` this often. Any client reconnects once it has heard nothing for the limit. */
 export const HEARTBEAT_INTERVAL_S = 10;
 export const HEARTBEAT_SILENCE_LIMIT_S = 25;
 
