@@ -7,6 +7,8 @@ import { claimDueJobs, createJobFinisher, type Job, releaseJob } from './leases'
 export type { Job };
 
 const POLL_MS = 250;
+// Jobs that end close together then share one claim.
+const SHORTEST_PAUSE_MS = 20;
 // With a last try that hangs until its timeout, work still resumes within a minute.
 const MAX_BACKOFF_S = 45;
 const DEFAULT_CONCURRENCY = 8;
@@ -86,7 +88,8 @@ export class JobRunner {
         if (reachable) this.log.error({ err }, 'cannot claim jobs');
         reachable = false;
       }
-      await sleep(POLL_MS, undefined, { signal: this.pause.signal }).catch(() => undefined);
+      const { signal } = this.pause;
+      await Promise.allSettled([sleep(SHORTEST_PAUSE_MS), sleep(POLL_MS, undefined, { signal })]);
     }
   }
 
