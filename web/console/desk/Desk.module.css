@@ -100,6 +100,10 @@
     display: none;
   }
 
+  .tools > :last-child {
+    padding-inline: 8px;
+  }
+
   .bar h1 {
     position: absolute;
     clip-path: inset(50%);

@@ -1,11 +1,11 @@
 import type { InboxTicket } from '@pannier/domain';
-import { checkmark, chevronBack } from 'ionicons/icons';
+import { checkmark } from 'ionicons/icons';
 import { type ReactElement, useState } from 'react';
 
-import { Button, Dialog, Icon } from '../../shared';
-import { linkTo } from '../data/openTicket';
+import { Button, Dialog } from '../../shared';
 import { useAgentAction } from '../data/useAgentAction';
 import { Problem, StateBadge } from '../parts';
+import { BackToInbox } from './BackToInbox';
 import styles from './TicketPane.module.css';
 
 interface TicketHeaderProps {
@@ -28,9 +28,7 @@ export function TicketHeader({ ticket, agentId, lastSeenId }: TicketHeaderProps)
   return (
     <div className={`stack ${styles.header}`}>
       <div className="cluster">
-        <a href={linkTo('')} aria-label="Back to the inbox" className={styles.back}>
-          <Icon icon={chevronBack} size={24} />
-        </a>
+        <BackToInbox />
         <div className={styles.title}>
           <div className="cluster">
             <h2>{ticket.subject}</h2>

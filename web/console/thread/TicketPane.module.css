@@ -65,6 +65,9 @@
     place-items: center;
     width: var(--size-target);
     height: var(--size-target);
+  }
+
+  .header .back {
     margin-left: -8px;
   }
 }

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { CasePane } from '../case/CasePane';
 import { useCaseFile, useMessages } from '../data/queries';
 import { NotLoaded, Segments, TimeZoneContext } from '../parts';
+import { BackToInbox } from './BackToInbox';
 import { Composer } from './Composer';
 import { Thread } from './Thread';
 import { TicketHeader } from './TicketHeader';
@@ -18,8 +19,14 @@ export function TicketPane({ ticketId, agentId }: TicketPaneProps): ReactElement
   const messages = useMessages(ticketId);
   // Only a narrow window has to choose.
   const [chosenSide, setSide] = useState<'thread' | 'case'>();
-  if (!caseFile.data) return <NotLoaded query={caseFile} />;
-  if (!messages.data) return <NotLoaded query={messages} />;
+  if (!caseFile.data || !messages.data) {
+    return (
+      <>
+        <BackToInbox />
+        <NotLoaded query={caseFile.data ? messages : caseFile} />
+      </>
+    );
+  }
 
   const { ticket, rider } = caseFile.data;
   // Whoever answers an emergency from a phone needs the rider's place and number first.
