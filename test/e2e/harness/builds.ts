@@ -28,11 +28,7 @@ function filesUnder(path: string): string[] {
 }
 
 /** Runs `build` unless `folder` was made from these very sources. */
-export async function buildIfChanged(
-  folder: string,
-  sources: string[],
-  build: () => Promise<unknown>,
-) {
+async function buildIfChanged(folder: string, sources: string[], build: () => Promise<unknown>) {
   const hash = createHash('sha256');
   for (const source of ['package-lock.json', ...sources]) {
     for (const file of filesUnder(join(ROOT, source))) hash.update(file).update(readFileSync(file));
