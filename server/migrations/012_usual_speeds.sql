@@ -1,4 +1,5 @@
--- Sums over many trips. None of these tables holds a rider, an order or a trail.
+-- Sums over many trips. None of these tables holds a rider, an order or a trail, nor a time of day
+-- that would tie a place to one ride.
 
 -- `key` names a layer of the model and a place or hour within it.
 CREATE TABLE usual_speeds (
@@ -6,7 +7,7 @@ CREATE TABLE usual_speeds (
   key bigint NOT NULL,
   taken_s double precision NOT NULL,
   expected_s double precision NOT NULL,
-  updated_at timestamptz NOT NULL DEFAULT now(),
+  updated_on date NOT NULL DEFAULT current_date,
   changed_in xid8 NOT NULL,
   PRIMARY KEY (vehicle, key)
 );
@@ -23,7 +24,7 @@ CREATE TABLE trip_outcomes (
   band smallint NOT NULL,
   bin smallint NOT NULL,
   trips double precision NOT NULL,
-  updated_at timestamptz NOT NULL DEFAULT now(),
+  updated_on date NOT NULL DEFAULT current_date,
   changed_in xid8 NOT NULL,
   PRIMARY KEY (vehicle, under_way, band, bin)
 );
@@ -35,9 +36,9 @@ CREATE TRIGGER stamp_change BEFORE INSERT OR UPDATE ON trip_outcomes
 CREATE TABLE learned_trips (fingerprint text PRIMARY KEY);
 
 -- What a sum is still worth: half of it after 90 days, so that the model follows a changing city.
-CREATE FUNCTION faded(total double precision, since timestamptz) RETURNS double precision
+CREATE FUNCTION faded(total double precision, since date) RETURNS double precision
   LANGUAGE sql STABLE
-  RETURN total * 0.5::double precision ^ (date_part('epoch', now() - since) / (90 * 86400));
+  RETURN total * 0.5::double precision ^ ((current_date - since) / 90::double precision);
 
 -- The wait lets the ride's last pings arrive.
 CREATE FUNCTION learn_from_ride() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -10,6 +10,7 @@ function clockOf(timeZone: string): (atMs: number) => Moment {
     timeZone,
     weekday: 'short',
     hour: 'numeric',
+    minute: 'numeric',
     hourCycle: 'h23',
   });
   let last = { minute: NaN, day: 0, hour: 0 };
@@ -20,7 +21,7 @@ function clockOf(timeZone: string): (atMs: number) => Moment {
     last = {
       minute,
       day: DAYS.indexOf(parts.get('weekday') ?? ''),
-      hour: Number(parts.get('hour')),
+      hour: Number(parts.get('hour')) + Number(parts.get('minute')) / 60,
     };
     return last;
   };

@@ -1,4 +1,4 @@
-import { encodeLine, RouteLine, routeListSchema } from '@pannier/domain';
+import { distanceM, encodeLine, RouteLine, routeListSchema } from '@pannier/domain';
 import fc from 'fast-check';
 import { afterAll, describe, expect, test } from 'vitest';
 
@@ -65,6 +65,17 @@ describe('GET /route', () => {
       (await firstRoute(car, new RouteLine([junction, middle]).at(metres), junction)).distanceM;
     expect(await backFrom(10)).toBeLessThan(20);
     expect(await backFrom(25)).toBeGreaterThan(200);
+  });
+
+  test('does not go round the block for a door just inside the far end of a one-way street', async () => {
+    const { to: junction, middle } = TOWN_STREETS.filter((each) => each.oneWay)[20];
+    const { middle: nearby } = TOWN_STREETS.find(
+      (each) => each.middle !== middle && distanceM(each.to, junction) < 1,
+    )!;
+    const inTo = async (metres: number) =>
+      (await firstRoute(car, nearby, new RouteLine([junction, middle]).at(metres))).distanceM;
+    expect(await inTo(10)).toBeCloseTo(distanceM(nearby, junction), -1);
+    expect(await inTo(25)).toBeGreaterThan(200);
   });
 
   test('obeys a turn ban', async () => {

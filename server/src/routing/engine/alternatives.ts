@@ -3,7 +3,7 @@ import { MAX_ROUTES, type Route, type RouteStep } from '@pannier/domain';
 import type { Engine } from './engine';
 import { type Candidate, findCandidates, type Trip } from './search';
 import { stepsOf } from './steps';
-import { totalS, trafficStretches } from './timing';
+import { predictionOf, totalS, trafficStretches } from './timing';
 
 /** An alternative shares at most this much of its length with any route before it. */
 const MOST_SHARED = 0.7;
@@ -52,10 +52,7 @@ function viaOf(steps: RouteStep[], others: RouteStep[][]): string {
 export async function findRoutes(engine: Engine, trip: Trip): Promise<Route[]> {
   const underWay = trip.heading !== undefined;
   const routes = chooseRoutes(await findCandidates(engine, trip, 'guided')).map((candidate) => {
-    const time = engine.outcomes.travelTime(trip.vehicle, {
-      predictedS: totalS(candidate),
-      underWay,
-    });
+    const time = engine.outcomes.travelTime(trip.vehicle, predictionOf(candidate, underWay));
     return {
       ...time,
       distanceM: Math.round(candidate.line.lengthM),

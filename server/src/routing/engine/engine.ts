@@ -39,10 +39,10 @@ export async function openEngine(setup: EngineSetup): Promise<Engine> {
   const valhalla = new Valhalla(engineConfig(graphFolder, trafficFile));
   const zones = new Zones(db);
   const usual = new UsualSpeeds(db);
-  const outcomes = new TripOutcomes(db);
+  const outcomes = new TripOutcomes(db, usual);
   const pace = new ZonePace(db);
   const live = new LiveTraffic(db, valhalla, file, (piece) =>
-    usual.secondsOn(piece, 'car', zones.momentAt(piece, nowMs())),
+    usual.factorOn(piece, 'car', zones.momentAt(piece, nowMs())),
   );
 
   async function catchUp(): Promise<number[]> {

@@ -15,7 +15,7 @@ import { type Course, estimateLeg, type Leg, NO_RIDE } from '../journeys/plan';
 import type { Engine } from './engine';
 import { timeLine } from './retiming';
 import { type Effort, findCandidates, type Trip } from './search';
-import type { TimedPath } from './timing';
+import { predictionOf, type TimedPath } from './timing';
 
 /** A thorough search seldom beats a rough one by more than this. */
 const BEST_CASE_OF_ROUGH = 0.75;
@@ -49,7 +49,7 @@ function timeLeft(
   index: number,
 ): Leg {
   const underWay = index > 0 || heading !== undefined;
-  return engine.outcomes.travelTime(vehicle, { predictedS: path.leftS[index] ?? 0, underWay });
+  return engine.outcomes.travelTime(vehicle, predictionOf(path, underWay, index));
 }
 
 function legOver(engine: Engine, start: Start, path: TimedPath): TimedLeg {

@@ -4,7 +4,7 @@ import { segmentMiddles } from '../../traffic/grid';
 import { noRoute } from '../failures';
 import type { Engine } from './engine';
 import { pathOfTrace } from './path';
-import { conditionsFor, type TimedPath, timePath, totalS, trafficStretches } from './timing';
+import { conditionsFor, predictionOf, type TimedPath, timePath, trafficStretches } from './timing';
 
 /** A line whose roads come out this much shorter or longer than itself does not follow roads. */
 const LENGTH_TOLERANCE = { share: 0.1, plusM: 30 };
@@ -34,7 +34,7 @@ export async function retimeRoute(
     (spot) => engine.live.roadUnder(spot)?.level,
   );
   return {
-    ...engine.outcomes.travelTime(vehicle, { predictedS: totalS(timed), underWay: true }),
+    ...engine.outcomes.travelTime(vehicle, predictionOf(timed, true)),
     traffic: trafficStretches(levels),
     closed: timed.closed,
   };

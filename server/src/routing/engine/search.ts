@@ -86,7 +86,7 @@ export async function findCandidates(
     settings.map((preferences) => {
       const search: Search = {
         ...trip,
-        startWithinM: GPS_ERROR_M,
+        endsWithinM: GPS_ERROR_M,
         preferences,
         live: conditions.live,
         avoided: [],

@@ -7,7 +7,7 @@ import {
 } from '@pannier/domain';
 
 import type { Moment } from '../../traffic/usual/layers';
-import { UNLEARNED_FACTOR } from '../../traffic/usual/speeds';
+import type { Prediction } from '../../traffic/usual/outcomes';
 import type { Engine } from './engine';
 import { type Path, piecesAfter } from './path';
 
@@ -23,6 +23,7 @@ export interface Conditions {
 }
 
 export interface TimedPath extends Path {
+  moment: Moment;
   /** Seconds from each point to the end, before whole trips correct them. */
   leftS: number[];
   /** Of the segment that follows each point. */
@@ -47,6 +48,13 @@ export function totalS(path: TimedPath): number {
   return path.leftS[0] ?? 0;
 }
 
+/** What is left of a path from one of its points, for whole trips to correct. */
+export function predictionOf(path: TimedPath, underWay: boolean, index = 0): Prediction {
+  const { line, moment, leftS } = path;
+  const [from, to] = [line.at(line.metresTo(index)), line.at(line.lengthM)];
+  return { from, to, moment, underWay, predictedS: leftS[index] ?? 0 };
+}
+
 /** The one place where a way is given its time: usual speeds, with live traffic on top. */
 export function timePath(engine: Engine, path: Path, conditions: Conditions): TimedPath {
   const { vehicle, moment, live, pace } = conditions;
@@ -54,23 +62,26 @@ export function timePath(engine: Engine, path: Path, conditions: Conditions): Ti
   const levels: TimedPath['levels'] = [];
   let closures = '';
   let seconds = 0;
+  let factor = 1;
 
   for (let index = leftS.length - 2; index >= 0; index--) {
     const pieces = piecesAfter(path, index);
     const road = live && pieces[0] ? engine.live.roadUnder(pieces[0]) : undefined;
-    for (const piece of pieces) {
+    for (const piece of pieces.toReversed()) {
       // Bikes pass a queue. For the others, Valhalla reports the slowed speed that it was fed.
       const queue = vehicle === 'bike' ? undefined : road;
       if (queue) piece.speed = queue.mapSpeed;
-      const usualS = engine.usual.secondsOn(piece, vehicle, moment) * pace;
+      factor = engine.usual.factorOn(piece, vehicle, moment) * pace;
+      const usualS = (piece.lengthM / piece.speed) * factor;
       seconds += queue ? queue.secondsOver(piece.lengthM, usualS) : usualS;
     }
-    seconds += (path.turnsS[index] ?? 0) * UNLEARNED_FACTOR[vehicle];
+    // A junction is as slow as the road that follows it.
+    seconds += (path.turnsS[index] ?? 0) * factor;
     leftS[index] = seconds;
     levels[index] = pieces[0] ? road?.level : levels[index + 1];
     if (pieces[0]) closures += road?.closed ? 'x' : '-';
   }
-  return { ...path, leftS, levels, closed: /-x+-/.test(closures) };
+  return { ...path, moment, leftS, levels, closed: /-x+-/.test(closures) };
 }
 
 export function trafficStretches(levels: (TrafficLevel | undefined)[]): TrafficStretch[] {

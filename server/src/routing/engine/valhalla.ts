@@ -33,8 +33,8 @@ export interface Search {
   to: Point;
   vehicle: Vehicle;
   heading?: number | undefined;
-  /** The route may start on any road this near to `from`, or else starts on the nearest. */
-  startWithinM: number;
+  /** The route may start or end on any road this near to its ends, or else on the nearest. */
+  endsWithinM: number;
   /** Costing options. */
   preferences: object;
   alternates: number;
@@ -65,12 +65,12 @@ export class Valhalla {
     const { from, to, heading } = search;
     const costing = COSTINGS[search.vehicle];
     const facing = heading !== undefined && { heading: Math.round(heading) % 360 };
-    const nearby = { radius: search.startWithinM, rank_candidates: false };
+    const nearby = { radius: search.endsWithinM, rank_candidates: false };
     const reply = await this.actor
       .route({
         locations: [
           { ...toLocation(from), ...EVEN_IF_CLOSED, ...nearby, ...facing },
-          { ...toLocation(to), ...EVEN_IF_CLOSED },
+          { ...toLocation(to), ...EVEN_IF_CLOSED, ...nearby },
         ],
         costing,
         costing_options: { [costing]: search.preferences },

@@ -91,9 +91,9 @@ function paceOf(engine: Engine, { witness, vehicle }: Trail, riding: MatchedTrai
   const start = riding.path.line.at(0);
   const moment = engine.zones.momentAt(start, engine.nowMs());
   const pace = { witness, zoneId: engine.zones.nearest(start).id, takenS: 0, usualS: 0 };
-  for (const { piece, takenS } of passagesOf(riding, moment)) {
+  for (const { piece, mapS, takenS } of passagesOf(riding)) {
     pace.takenS += takenS;
-    pace.usualS += engine.usual.secondsOn(piece, vehicle, moment);
+    pace.usualS += mapS * engine.usual.factorOn(piece, vehicle, moment);
   }
   return pace;
 }

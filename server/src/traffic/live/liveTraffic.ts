@@ -51,7 +51,7 @@ export class LiveTraffic {
     sql: Sql,
     private readonly valhalla: Valhalla,
     private readonly file: TrafficFile,
-    private readonly usualSeconds: (piece: Piece) => number,
+    private readonly usualFactor: (piece: Piece) => number,
   ) {
     this.readChanges = changeFeed(sql, 'traffic_reports', REPORT_COLUMNS);
   }
@@ -99,7 +99,7 @@ export class LiveTraffic {
 
   private update(road: LiveRoad, nowMs: number): void {
     const [speedBefore, reportsBefore] = [engineSpeed(road), [...road.reports.keys()]];
-    road.assess(nowMs, this.usualSeconds(road.middle));
+    road.assess(nowMs, this.usualFactor(road.middle) / road.mapSpeed);
     if (engineSpeed(road) !== speedBefore) this.file.setSpeed(road.edgeId, engineSpeed(road));
 
     if (road.closed) this.closed.add(road);

@@ -20,7 +20,7 @@ async function spotsBetween({ valhalla }: Engine, from: Point, to: Point): Promi
     from,
     to,
     vehicle: 'car',
-    startWithinM: 0,
+    endsWithinM: 0,
     // Otherwise naming a one-way street from its far end would mean the way round the block.
     preferences: { shortest: true, ignore_oneways: true, ignore_restrictions: true },
     alternates: 0,

@@ -4,13 +4,21 @@ import type { Engine } from '../../routing/engine/engine';
 import { learnFromTrips, type Verdict } from './learning';
 import { type FileTrip, readTrips } from './tripFile';
 
-const TRIPS_PER_BATCH = 100;
+const MOST_TRIPS_PER_BATCH = 100;
 
 export interface ImportTally {
   pings: number;
   trips: number;
   /** How many trips came to each end, with the first of them as an example. */
   verdicts: Map<Verdict | 'unreadable rows', { trips: number; example: string }>;
+}
+
+/**
+ * A trip is judged by what earlier batches taught. Batches start small, or trips would correct
+ * what the roads of their own batch are about to correct.
+ */
+function batchSize({ verdicts }: ImportTally): number {
+  return Math.min(MOST_TRIPS_PER_BATCH, (verdicts.get('learned')?.trips ?? 0) / 10);
 }
 
 /** Learns from a file of past trips. A run that was cut short is finished by running it again. */
@@ -43,7 +51,7 @@ export async function importTrips(
 
   for await (const trip of readTrips(file)) {
     if (trip.fault) count(trip, 'unreadable rows');
-    else if (waiting.push(trip) === TRIPS_PER_BATCH) await learnWaiting();
+    else if (waiting.push(trip) >= batchSize(tally)) await learnWaiting();
   }
   await learnWaiting();
   return tally;

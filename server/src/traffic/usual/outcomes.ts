@@ -2,6 +2,8 @@ import type { TravelTime, Vehicle } from '@pannier/domain';
 
 import type { Sql } from '../../database';
 import { changeFeed } from '../changeFeed';
+import { groupsOfTrip, type Occasion } from './layers';
+import type { UsualSpeeds } from './speeds';
 
 /** Trips are grouped by predicted time into bands that double, from about 1 to about 70 minutes. */
 const BANDS = [6, 7, 8, 9, 10, 11, 12];
@@ -18,10 +20,9 @@ type Histogram = [bin: number, trips: number][];
 const SHARES: Ratios = { earliestS: 0.1, durationS: 0.5, latestS: 0.9 };
 const UNLEARNED: Ratios = { earliestS: 0.8, durationS: 1, latestS: 1.5 };
 
-interface Prediction {
+export interface Prediction extends Occasion {
+  /** The time of its roads and junctions. */
   predictedS: number;
-  /** The rider was already moving, and so needed no time to get going. */
-  underWay: boolean;
 }
 
 export interface Outcome extends Prediction {
@@ -64,7 +65,10 @@ export class TripOutcomes {
   private readonly counts = new Map<string, Map<number, number>>();
   private readonly ratios = new Map<string, Ratios[]>();
 
-  constructor(sql: Sql) {
+  constructor(
+    sql: Sql,
+    private readonly usual: UsualSpeeds,
+  ) {
     this.readChanges = changeFeed(sql, 'trip_outcomes', 'vehicle, under_way, band, bin, trips');
   }
 
@@ -85,15 +89,40 @@ export class TripOutcomes {
     }
   }
 
-  travelTime(vehicle: Vehicle, { predictedS, underWay }: Prediction): TravelTime {
+  travelTime(vehicle: Vehicle, prediction: Prediction): TravelTime {
+    const { predictedS, underWay } = prediction;
+    const usualS = this.usualS(vehicle, prediction);
     const position = bandOf(predictedS) - FIRST_BAND;
     const bands = this.ratios.get(groupOf(vehicle, underWay)) ?? [];
     const below = bands[Math.floor(position)] ?? UNLEARNED;
     const above = bands[Math.ceil(position)] ?? UNLEARNED;
     const between = position % 1;
     return eachRatio((name) =>
-      Math.round(predictedS * (below[name] * (1 - between) + above[name] * between)),
+      Math.round(usualS * (below[name] * (1 - between) + above[name] * between)),
     );
+  }
+
+  async add(tx: Sql, vehicle: Vehicle, outcomes: Outcome[]): Promise<void> {
+    await tx.run(
+      `INSERT INTO trip_outcomes AS known (vehicle, under_way, band, bin, trips)
+     SELECT $1, under_way, band, bin, count(*)
+       FROM unnest($2::boolean[], $3::smallint[], $4::smallint[]) AS seen (under_way, band, bin)
+      GROUP BY under_way, band, bin ORDER BY under_way, band, bin
+     ON CONFLICT (vehicle, under_way, band, bin) DO UPDATE
+        SET trips = faded(known.trips, known.updated_on) + excluded.trips, updated_on = current_date`,
+      [
+        vehicle,
+        outcomes.map(({ underWay }) => underWay),
+        outcomes.map(({ predictedS }) => Math.round(bandOf(predictedS))),
+        outcomes.map((outcome) =>
+          Math.round(Math.log(outcome.takenS / this.usualS(vehicle, outcome)) / BIN_WIDTH),
+        ),
+      ],
+    );
+  }
+
+  private usualS(vehicle: Vehicle, prediction: Prediction): number {
+    return prediction.predictedS * this.usual.factorOf(groupsOfTrip(prediction), vehicle);
   }
 
   private binsOf(group: string, band: number): Map<number, number> {
@@ -101,23 +130,4 @@ export class TripOutcomes {
     this.counts.set(`${group} ${band}`, bins);
     return bins;
   }
-}
-
-export async function addOutcomes(tx: Sql, vehicle: Vehicle, outcomes: Outcome[]): Promise<void> {
-  await tx.run(
-    `INSERT INTO trip_outcomes AS known (vehicle, under_way, band, bin, trips)
-     SELECT $1, under_way, band, bin, count(*)
-       FROM unnest($2::boolean[], $3::smallint[], $4::smallint[]) AS seen (under_way, band, bin)
-      GROUP BY under_way, band, bin ORDER BY under_way, band, bin
-     ON CONFLICT (vehicle, under_way, band, bin) DO UPDATE
-        SET trips = faded(known.trips, known.updated_at) + excluded.trips, updated_at = now()`,
-    [
-      vehicle,
-      outcomes.map(({ underWay }) => underWay),
-      outcomes.map(({ predictedS }) => Math.round(bandOf(predictedS))),
-      outcomes.map(({ predictedS, takenS }) =>
-        Math.round(Math.log(takenS / predictedS) / BIN_WIDTH),
-      ),
-    ],
-  );
 }

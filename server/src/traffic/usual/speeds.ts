@@ -3,10 +3,10 @@ import type { Vehicle } from '@pannier/domain';
 import type { Sql } from '../../database';
 import type { Piece } from '../../routing/engine/path';
 import { changeFeed } from '../changeFeed';
-import { type Layer, LAYERS, type Moment, placeOf } from './layers';
+import { type Group, groupsOfRoad, type Moment } from './layers';
 
 /** The map's times are for empty roads and green lights. This allows for a town. */
-export const UNLEARNED_FACTOR: Record<Vehicle, number> = { bike: 1.1, motorbike: 1.2, car: 1.3 };
+const UNLEARNED_FACTOR: Record<Vehicle, number> = { bike: 1.1, motorbike: 1.2, car: 1.3 };
 
 interface Tally {
   takenS: number;
@@ -15,24 +15,20 @@ interface Tally {
 
 export type Tallies = Map<number, Tally>;
 
-/** How long one vehicle took over one piece of road. */
-export interface Passage {
-  piece: Piece;
-  moment: Moment;
-  takenS: number;
+/** How long a piece of road or a whole trip took, beside what all that is known would expect. */
+export interface Observation extends Tally {
+  groups: Group[];
+  /** One that is off by more than this share of the expected time counts as if off by just that. */
+  mostSurprise: number;
 }
 
 const NOTHING: Tally = { takenS: 0, expectedS: 0 };
 
-function factorOf({ doubtS }: Layer, known = NOTHING, added = NOTHING): number {
+function factorFrom({ doubtS }: Group, known = NOTHING, added = NOTHING): number {
   return (known.takenS + added.takenS + doubtS) / (known.expectedS + added.expectedS + doubtS);
 }
 
-function unlearnedS(piece: Piece, vehicle: Vehicle): number {
-  return (piece.lengthM / piece.speed) * UNLEARNED_FACTOR[vehicle];
-}
-
-/** How long roads usually take: the map's time, multiplied by one factor from each layer. */
+/** How long roads and trips usually take, as one factor for each group that they belong to. */
 export class UsualSpeeds {
   private readonly readChanges: () => Promise<(Tally & { vehicle: Vehicle; key: number })[]>;
   private readonly known: Record<Vehicle, Tallies> = {
@@ -51,36 +47,36 @@ export class UsualSpeeds {
     }
   }
 
-  secondsOn(piece: Piece, vehicle: Vehicle, moment: Moment): number {
-    const place = placeOf(piece);
-    let seconds = unlearnedS(piece, vehicle);
-    for (const layer of LAYERS) {
-      seconds *= factorOf(layer, this.known[vehicle].get(layer.keyOf(place, moment)));
-    }
-    return seconds;
+  factorOf(groups: Group[], vehicle: Vehicle): number {
+    const known = this.known[vehicle];
+    return groups.reduce((product, group) => product * factorFrom(group, known.get(group.key)), 1);
   }
 
-  /** What passages add. Each layer is held to what the ones before it expect once they have learned. */
-  tally(passages: Passage[], vehicle: Vehicle): Tallies {
+  /** How many times the map's time a piece of road takes. */
+  factorOn(piece: Piece, vehicle: Vehicle, moment: Moment): number {
+    return UNLEARNED_FACTOR[vehicle] * this.factorOf(groupsOfRoad(piece, moment), vehicle);
+  }
+
+  /** What observations add. Each group is held to what the others expect, so none learns the same. */
+  tally(observations: Iterable<Observation>, vehicle: Vehicle): Tallies {
+    const known = this.known[vehicle];
     const added: Tallies = new Map();
-    const lessons = passages.map((passage) => ({
-      passage,
-      place: placeOf(passage.piece),
-      key: 0,
-      expectedS: unlearnedS(passage.piece, vehicle),
-    }));
-    for (const layer of LAYERS) {
-      for (const lesson of lessons) {
-        lesson.key = layer.keyOf(lesson.place, lesson.passage.moment);
-        const { takenS, expectedS } = added.get(lesson.key) ?? NOTHING;
-        added.set(lesson.key, {
-          takenS: takenS + lesson.passage.takenS,
-          expectedS: expectedS + lesson.expectedS,
-        });
-      }
-      for (const lesson of lessons) {
-        const { key } = lesson;
-        lesson.expectedS *= factorOf(layer, this.known[vehicle].get(key), added.get(key));
+    for (const { groups, takenS, mostSurprise, ...observed } of observations) {
+      let { expectedS } = observed;
+      const members = groups.map((group) => {
+        const before = known.get(group.key);
+        const sums = added.get(group.key) ?? { ...NOTHING };
+        added.set(group.key, sums);
+        // Earlier observations count already.
+        expectedS *= factorFrom(group, before, sums) / factorFrom(group, before);
+        return { group, before, sums };
+      });
+      const weight = Math.min(1, (mostSurprise * expectedS) / Math.abs(takenS - expectedS));
+      for (const { group, before, sums } of members) {
+        const byOthersS = expectedS / factorFrom(group, before, sums);
+        sums.takenS += weight * takenS;
+        sums.expectedS += weight * byOthersS;
+        expectedS = byOthersS * factorFrom(group, before, sums);
       }
     }
     return added;
@@ -94,9 +90,9 @@ export async function addTallies(tx: Sql, vehicle: Vehicle, tallies: Tallies): P
     `INSERT INTO usual_speeds AS known (vehicle, key, taken_s, expected_s)
      SELECT $1, * FROM unnest($2::bigint[], $3::float8[], $4::float8[]) ORDER BY 2
      ON CONFLICT (vehicle, key) DO UPDATE
-        SET taken_s = faded(known.taken_s, known.updated_at) + excluded.taken_s,
-            expected_s = faded(known.expected_s, known.updated_at) + excluded.expected_s,
-            updated_at = now()`,
+        SET taken_s = faded(known.taken_s, known.updated_on) + excluded.taken_s,
+            expected_s = faded(known.expected_s, known.updated_on) + excluded.expected_s,
+            updated_on = current_date`,
     [vehicle, [...tallies.keys()], sums.map((sum) => sum.takenS), sums.map((sum) => sum.expectedS)],
   );
 }
