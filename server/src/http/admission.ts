@@ -13,14 +13,16 @@ declare module 'fastify' {
 // Node takes one new connection, and one step of a transaction, in each turn of its event loop.
 // Short turns are therefore what lets an emergency through a crowd.
 const STARTS_PER_TURN = { usual: 4, reads: 32, pings: 128 };
+const REFUSALS_PER_TURN = 64;
 const SHARE_WHILE_CLIENTS_CONNECT = 1 / 4;
 /** A line pauses while the database is this many of its turns behind. */
 const BACKLOG_IN_TURNS = 3;
 const PAUSE_MS = 2;
 
 const LONGEST_WAIT_MS = 5 * SECOND_MS;
-const CROWD = 1000;
-const LONGEST_WAIT_IN_A_CROWD_MS = SECOND_MS;
+// A long line holds a proxy's connections, which the other lines need too.
+const CROWD_IN_TURNS = 32;
+const WAIT_IN_A_CROWD_MS = SECOND_MS;
 const MOST_WAITING = 10_000;
 
 interface Waiting {
@@ -35,12 +37,13 @@ function openLine({ db, server }: App, perTurn: number): (start: Waiting['start'
   server.on('connection', () => (share = SHARE_WHILE_CLIENTS_CONNECT));
 
   function admitSome(): void {
-    let room = perTurn * share;
+    let starts = perTurn * share;
+    let refusals = REFUSALS_PER_TURN * share;
     share = 1;
-    for (; line[0]; room -= 1) {
-      if (room <= 0) return void setImmediate(admitSome);
-      const limitMs = line.length > CROWD ? LONGEST_WAIT_IN_A_CROWD_MS : LONGEST_WAIT_MS;
+    const limitMs = line.length > perTurn * CROWD_IN_TURNS ? WAIT_IN_A_CROWD_MS : LONGEST_WAIT_MS;
+    while (line[0]) {
       const isLate = performance.now() - line[0].since > limitMs;
+      if ((isLate ? refusals-- : starts--) <= 0) return void setImmediate(admitSome);
       if (!isLate && db.backlog() >= perTurn * BACKLOG_IN_TURNS) {
         return void setTimeout(admitSome, PAUSE_MS);
       }
