@@ -5,9 +5,9 @@ import { ApiError, type App } from '../http';
 import { createSessionFinder, type Session } from './sessions';
 
 /** Who may call a route. A `public` route checks any link or secret of its own. */
-export type Access = Role | 'signed-in' | 'public';
+type Access = Role | 'signed-in' | 'public';
 
-export interface DeclaredRoute {
+interface DeclaredRoute {
   method: string;
   url: string;
   access: Access;

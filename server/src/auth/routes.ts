@@ -12,7 +12,7 @@ import {
 
 import { ApiError, type App } from '../http';
 import { caller } from './access';
-import { signOut } from './accounts';
+import { signOutOf } from './accounts';
 import { resendCode, startChallenge, verifyCode } from './challenges';
 import type { Channel } from './codeDelivery';
 import { checkFirstFactor, isEmail } from './firstFactor';
@@ -110,7 +110,7 @@ export function registerAuthRoutes(app: App): void {
       schema: { summary: 'Revoke the token and go offline', response: { 200: doneSchema } },
     },
     async (request) => {
-      await app.db.transaction((tx) => signOut(tx, caller(request).accountId));
+      await app.db.transaction((tx) => signOutOf(tx, caller(request)));
       return DONE;
     },
   );

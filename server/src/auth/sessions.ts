@@ -8,6 +8,7 @@ import { fingerprint } from '../hashing';
 export interface Session {
   accountId: string;
   role: Role;
+  tokenHash: string;
 }
 
 export type SessionFinder = (token: string) => Promise<Session | undefined>;
@@ -31,7 +32,7 @@ export async function startSession(tx: Sql, accountId: string): Promise<string> 
 /** Looks tokens up in batches and caches none, so a revoked one stops working at once. */
 export function createSessionFinder(sql: Sql): SessionFinder {
   const lookUp = batchedLookup('tokenHash', async (tokenHashes) => {
-    const rows = await sql.rows<Session & { tokenHash: string; stale: boolean }>(
+    const rows = await sql.rows<Session & { stale: boolean }>(
       `SELECT token_hash, account_id, role, last_used_at < now() - interval '1 hour' AS stale
          FROM sessions JOIN accounts ON accounts.id = account_id
         WHERE token_hash = ANY ($1) AND disabled_at IS NULL

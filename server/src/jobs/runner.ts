@@ -4,8 +4,6 @@ import type { Sql } from '../database';
 import type { Logger } from '../logging';
 import { claimDueJobs, createJobFinisher, type Job, releaseJob } from './leases';
 
-export type { Job };
-
 const POLL_MS = 250;
 // Jobs that end close together then share one claim.
 const SHORTEST_PAUSE_MS = 20;

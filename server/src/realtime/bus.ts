@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import * as z from 'zod';
 
 import { isPassingFault, type Sql } from '../database';
@@ -22,6 +24,8 @@ export class Bus {
   private readonly receivers = new Map<string, Announce[]>();
   private readonly senders = new Map<string, Announce>();
   private readonly gapHandlers: (() => void)[] = [];
+  /** Begins each of this server's notices, whose ids its own receivers have had already. */
+  private readonly signature = `${randomBytes(8).toString('hex')},`;
   private stopListening: (() => Promise<void>) | undefined;
   private stopped = false;
 
@@ -48,11 +52,16 @@ export class Bus {
       this.senders.get(channel) ??
       this.inRounds(
         channel,
-        (ids) => this.sql.run('SELECT pg_notify($1, $2)', [PREFIX + channel, ids.join(',')]),
+        (ids) =>
+          this.sql.run('SELECT pg_notify($1, $2)', [
+            PREFIX + channel,
+            this.signature + ids.join(','),
+          ]),
         GATHER_MS,
       );
     this.senders.set(channel, send);
     send(id);
+    for (const receive of this.receivers.get(PREFIX + channel) ?? []) receive(id);
   }
 
   async start(): Promise<void> {
@@ -62,6 +71,7 @@ export class Bus {
       channels: [...this.receivers.keys()],
       onReconnect: () => this.gapHandlers.forEach((handler) => handler()),
       onNotice: (channel, payload) => {
+        if (payload.startsWith(this.signature)) return;
         const ids = payload.split(',').filter((id) => z.regexes.guid.test(id));
         for (const receive of this.receivers.get(channel) ?? []) ids.forEach(receive);
       },

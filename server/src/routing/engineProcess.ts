@@ -10,7 +10,7 @@ import { processEntry } from '../paths';
 import type { EngineMessage, InputOf, OutputOf, Task, TaskFailure } from './engine/tasks';
 import { routingUnavailable } from './failures';
 
-const ADDED_NICENESS = 5;
+const ADDED_NICENESS = 10;
 const MAX_NICENESS = 19;
 /** A call that has had no answer for this long shows the process to be stuck. */
 const STUCK_AFTER_MS = 45_000;

@@ -37,7 +37,7 @@ function shownPosition(row: WhereaboutsRow): Tracking['position'] {
   return { ...position, at: new Date(position.at).toISOString() };
 }
 
-/** Read the row after the arrivals, which can take seconds, or its order may have ended since. */
+/** Arrivals can take seconds. A row that is as old may be of an order that has ended since. */
 export function progressView(row: WhereaboutsRow, arrivals: Arrival[]): TrackingProgress {
   const arrival = isActive(row.state) && arrivals.find(({ orderId }) => orderId === row.id);
   if (!arrival) return { ...NO_PROGRESS, asOf: row.readAt };

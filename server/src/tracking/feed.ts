@@ -9,6 +9,9 @@ import { readWhereabouts } from './rows';
 // Enough for 10,000 customers on one server. In a flood of pings, markers skip to their newest
 // position and leave the server's time to storing.
 const MS_PER_MARKER = 1;
+// A round takes three statements, however few markers it moves.
+const SHORTEST_ROUND_MS = 25;
+const FRESH_FOR_MS = 250;
 
 function admitCustomers({ sockets, db }: App): void {
   const findLink = createLinkFinder(db);
@@ -36,8 +39,13 @@ function relayPositions(app: App): void {
   const whereaboutsOf = batchedLookup('id', (orderIds) => readWhereabouts(db, orderIds));
 
   async function sendProgress(orderId: string, riderId: string): Promise<void> {
-    const arrivals = await app.directions.arrivalsOf(riderId);
-    const row = await whereaboutsOf(orderId);
+    const askedAt = performance.now();
+    const [arrivals, firstRead] = await Promise.all([
+      app.directions.arrivalsOf(riderId),
+      whereaboutsOf(orderId),
+    ]);
+    const row =
+      performance.now() - askedAt < FRESH_FOR_MS ? firstRead : await whereaboutsOf(orderId);
     if (row)
       sockets.send('customer', orderId, { type: 'position', ...progressView(row, arrivals) });
   }
@@ -55,7 +63,8 @@ function relayPositions(app: App): void {
     for (const { id, riderId } of watched) {
       sendProgress(id, riderId).catch((err) => log.warn({ err }, 'a position was not relayed'));
     }
-    const restMs = startedAt + watched.length * MS_PER_MARKER - performance.now();
+    const restMs =
+      startedAt + Math.max(SHORTEST_ROUND_MS, watched.length * MS_PER_MARKER) - performance.now();
     if (restMs > 0) await sleep(restMs);
   });
 }

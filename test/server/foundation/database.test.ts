@@ -69,6 +69,18 @@ test('a sign-in that meets a deletion ends in no deadlock and no session', async
   expect(await world.db.run('SELECT FROM sessions WHERE account_id = $1', [rider.id])).toBe(0);
 });
 
+test('a sign-out that meets a sign-in on another phone leaves the new session alone', async () => {
+  const rider = await world.rider();
+  const [token, signOut] = await world.db.transaction(async (signIn) => {
+    await signIn.run('SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE', [rider.id]);
+    const request = rider.post('/auth/logout');
+    await expect.poll(world.lockWaits).toBeGreaterThan(0);
+    return [await startSession(signIn, rider.id), request] as const;
+  });
+  expect((await signOut).status).toBe(200);
+  expect((await clientOf(world.server, token).get('/me')).body.status).toBe('online');
+});
+
 test("times read the same whatever the database's own zone and date style are", async () => {
   const name = new URL(world.databaseUrl).pathname.slice(1);
   await world.db.run(`ALTER DATABASE ${name} SET TimeZone = 'Europe/Paris'`);

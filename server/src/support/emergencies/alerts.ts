@@ -71,12 +71,11 @@ async function recordTap(
   now: string,
 ): Promise<void> {
   const before = await tx.first<{ acknowledgedAt: string | null }>(
-    'SELECT acknowledged_at FROM emergency_alerts WHERE ticket_id = $1',
-    [ticket.id],
-  );
-  await tx.run(
-    `INSERT INTO emergency_alerts (ticket_id, tapped_at, raised_at) VALUES ($1, $2, $3)
-     ON CONFLICT (ticket_id) DO UPDATE SET tapped_at = $2, raised_at = $3, acknowledged_at = NULL`,
+    `WITH tapped AS (
+       INSERT INTO emergency_alerts (ticket_id, tapped_at, raised_at) VALUES ($1, $2, $3)
+       ON CONFLICT (ticket_id) DO UPDATE SET tapped_at = $2, raised_at = $3, acknowledged_at = NULL
+     )
+     SELECT acknowledged_at FROM emergency_alerts WHERE ticket_id = $1`,
     [ticket.id, tappedAt, raisedAt],
   );
   const wasSounding = before?.acknowledgedAt === null;

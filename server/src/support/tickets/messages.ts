@@ -30,10 +30,12 @@ export async function addMessage(
   said: Utterance,
 ): Promise<StoredMessage> {
   const { author, text, clientId = randomUUID(), agentId } = said;
-  const stored = await tx.first<Message>(
-    `SELECT ${MESSAGE_COLUMNS} FROM support_messages WHERE ticket_id = $1 AND client_id = $2`,
-    [ticket.id, clientId],
-  );
+  const stored =
+    said.clientId &&
+    (await tx.first<Message>(
+      `SELECT ${MESSAGE_COLUMNS} FROM support_messages WHERE ticket_id = $1 AND client_id = $2`,
+      [ticket.id, clientId],
+    ));
   if (stored) return { message: stored, isRepeat: true };
 
   const message = await tx.one<Message>(
