@@ -2,7 +2,7 @@ import type { Role } from '@pannier/domain';
 import type { FastifyRequest } from 'fastify';
 
 import { ApiError, type App } from '../http';
-import { createSessionFinder, type Session } from './sessions';
+import { createSessionFinder, type TokenSession } from './sessions';
 
 /** Who may call a route. A `public` route checks any link or secret of its own. */
 type Access = Role | 'signed-in' | 'public';
@@ -18,7 +18,7 @@ declare module 'fastify' {
     access?: Access;
   }
   interface FastifyRequest {
-    session: Session | null;
+    session: TokenSession | null;
   }
   interface FastifyInstance {
     /** Every route, with who may call it. */
@@ -31,7 +31,7 @@ function signedOut(): ApiError {
 }
 
 /** The rider or agent who made this request. */
-export function caller(request: FastifyRequest): Session {
+export function caller(request: FastifyRequest): TokenSession {
   if (!request.session) throw signedOut();
   return request.session;
 }

@@ -2,7 +2,7 @@ import type { Role } from '@pannier/domain';
 
 import type { Sql } from '../database';
 import { hashPassword, hashPasswordCode, randomPasswordCode } from './passwords';
-import { endSession, type Session } from './sessions';
+import { endSession, type TokenSession } from './sessions';
 
 export const PASSWORD_CODE_LIFE_DAYS = 7;
 
@@ -61,7 +61,7 @@ async function signOut(tx: Sql, accountId: string): Promise<void> {
 }
 
 /** Does nothing once a sign-in on another phone has replaced this session. */
-export async function signOutOf(tx: Sql, { accountId, tokenHash }: Session): Promise<void> {
+export async function signOutOf(tx: Sql, { accountId, tokenHash }: TokenSession): Promise<void> {
   await tx.run('SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE', [accountId]);
   const isCurrent = await tx.run('SELECT FROM sessions WHERE token_hash = $1', [tokenHash]);
   if (isCurrent) await signOut(tx, accountId);

@@ -8,10 +8,13 @@ import { fingerprint } from '../hashing';
 export interface Session {
   accountId: string;
   role: Role;
+}
+
+export interface TokenSession extends Session {
   tokenHash: string;
 }
 
-export type SessionFinder = (token: string) => Promise<Session | undefined>;
+export type SessionFinder = (token: string) => Promise<TokenSession | undefined>;
 
 /** Revokes the account's token, which also closes its sockets on every server. */
 export async function endSession(sql: Sql, accountId: string): Promise<void> {
@@ -32,7 +35,7 @@ export async function startSession(tx: Sql, accountId: string): Promise<string> 
 /** Looks tokens up in batches and caches none, so a revoked one stops working at once. */
 export function createSessionFinder(sql: Sql): SessionFinder {
   const lookUp = batchedLookup('tokenHash', async (tokenHashes) => {
-    const rows = await sql.rows<Session & { stale: boolean }>(
+    const rows = await sql.rows<TokenSession & { stale: boolean }>(
       `SELECT token_hash, account_id, role, last_used_at < now() - interval '1 hour' AS stale
          FROM sessions JOIN accounts ON accounts.id = account_id
         WHERE token_hash = ANY ($1) AND disabled_at IS NULL
