@@ -3,7 +3,33 @@ import { Component, lazy, type ReactElement, Suspense } from 'react';
 import { palettes } from '../../../src/design-system';
 import type { MapCanvasProps } from './MapCanvas';
 
-const MapCanvas = lazy(async () => ({ default: (await import('./MapCanvas')).MapCanvas }));
+function NoMap({ scheme, insets }: MapCanvasProps): ReactElement {
+  return (
+    <p
+      style={{
+        position: 'absolute',
+        ...(insets ?? { inset: 0 }),
+        display: 'grid',
+        placeItems: 'center',
+        margin: 16,
+        textAlign: 'center',
+        font: '14px/20px system-ui, sans-serif',
+        color: palettes[scheme].muted,
+      }}
+    >
+      The map can’t be shown here. Everything else still works.
+    </p>
+  );
+}
+
+// A failed download must not throw: in a deferred render, React can report that as uncaught.
+const MapCanvas = lazy(async () => {
+  try {
+    return { default: (await import('./MapCanvas')).MapCanvas };
+  } catch {
+    return { default: NoMap };
+  }
+});
 
 /**
  * Fills its positioned parent with a map. maplibre is large, so it loads after the page, and the
@@ -17,7 +43,7 @@ export class LateMap extends Component<MapCanvasProps, { failed: boolean }> {
   }
 
   override render(): ReactElement {
-    const { scheme, insets } = this.props;
+    const Shown = this.state.failed ? NoMap : MapCanvas;
     return (
       <div
         style={{
@@ -25,29 +51,12 @@ export class LateMap extends Component<MapCanvasProps, { failed: boolean }> {
           inset: 0,
           overflow: 'hidden',
           isolation: 'isolate',
-          background: palettes[scheme].fill,
+          background: palettes[this.props.scheme].fill,
         }}
       >
-        {this.state.failed ? (
-          <p
-            style={{
-              position: 'absolute',
-              ...(insets ?? { inset: 0 }),
-              display: 'grid',
-              placeItems: 'center',
-              margin: 16,
-              textAlign: 'center',
-              font: '14px/20px system-ui, sans-serif',
-              color: palettes[scheme].muted,
-            }}
-          >
-            The map can’t be shown here. Everything else still works.
-          </p>
-        ) : (
-          <Suspense>
-            <MapCanvas {...this.props} />
-          </Suspense>
-        )}
+        <Suspense>
+          <Shown {...this.props} />
+        </Suspense>
       </div>
     );
   }
