@@ -56,6 +56,8 @@ CREATE TABLE orders (
 
 CREATE INDEX orders_open_offers ON orders (zone_id, offer_expires_at)
   WHERE state = 'offered' AND rider_id IS NULL;
+-- With statistics from a quiet hour, PostgreSQL would read all of the next index to find one offer.
+CREATE INDEX orders_named_offers ON orders (rider_id) WHERE state = 'offered' AND rider_id IS NOT NULL;
 CREATE INDEX orders_under_way ON orders (rider_id) WHERE ended_at IS NULL;
 CREATE INDEX orders_ended ON orders (rider_id, ended_at, id) WHERE ended_at IS NOT NULL;
 
@@ -91,7 +93,7 @@ CREATE VIEW live_offers AS
     FROM (
       SELECT o.id AS order_id, r.id AS rider_id, o.offer_expires_at
         FROM orders o JOIN riders r ON r.id = o.rider_id
-       WHERE o.state = 'offered' AND o.ended_at IS NULL AND r.on_duty
+       WHERE o.state = 'offered' AND o.rider_id IS NOT NULL AND r.on_duty
       UNION ALL
       SELECT o.id, r.id, o.offer_expires_at
         FROM orders o JOIN riders r USING (zone_id)

@@ -20,3 +20,6 @@ CREATE INDEX photos_rider ON photos (rider_id);
 CREATE INDEX stored_replies_age ON stored_replies (created_at);
 CREATE INDEX stored_replies_account ON stored_replies (account_id);
 CREATE INDEX stored_replies_order ON stored_replies (order_id) WHERE order_id IS NOT NULL;
+
+CREATE TRIGGER announce_ended_link AFTER UPDATE OF customer_erased_at ON orders
+  FOR EACH ROW EXECUTE FUNCTION announce('link', 'id');

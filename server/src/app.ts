@@ -72,7 +72,7 @@ export async function buildApp(services: Services): Promise<App> {
   app.decorate('db', db);
   app.decorate('gateways', gateways);
   app.decorate('jobs', new JobRunner(db, log));
-  app.decorate('bus', new Bus(db, settings.DATABASE_URL, log));
+  app.decorate('bus', new Bus(db.hot, settings.DATABASE_URL, log));
   app.decorate('sockets', new SocketHub());
 
   // Fastify runs onClose hooks last to first: jobs stop, then the subjects, then the database.

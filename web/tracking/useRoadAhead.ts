@@ -5,15 +5,15 @@ import {
   type RoadAhead,
   RouteLine,
   SECOND_MS,
+  type TrackingProgress,
 } from '@pannier/domain';
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { request } from '../shared';
 import { TRACKING_PATH } from './link';
 
 const ASK_OFF_ROUTE_MS = 10 * SECOND_MS;
-const ASK_ON_ROUTE_MS = 60 * SECOND_MS;
 
 function remainder(road: RoadAhead | undefined, position: Point | null): MapLine[] {
   if (!position || !road?.points.length) return [];
@@ -23,13 +23,14 @@ function remainder(road: RoadAhead | undefined, position: Point | null): MapLine
 }
 
 /** The line from the rider to the door. It shortens here, so a ping costs no request. */
-export function useRoadAhead(position: Point | null): MapLine[] {
+export function useRoadAhead({ position, roadId }: TrackingProgress): MapLine[] {
   const { data } = useQuery({
-    queryKey: ['road'],
+    queryKey: ['road', roadId],
+    placeholderData: keepPreviousData,
     queryFn: () => request<RoadAhead>(`${TRACKING_PATH}/road`),
-    enabled: position !== null,
+    enabled: roadId !== null,
     refetchInterval: ({ state }) =>
-      remainder(state.data, position).length > 0 ? ASK_ON_ROUTE_MS : ASK_OFF_ROUTE_MS,
+      remainder(state.data, position).length > 0 ? false : ASK_OFF_ROUTE_MS,
   });
-  return useMemo(() => remainder(data, position), [data, position]);
+  return useMemo(() => (roadId ? remainder(data, position) : []), [roadId, data, position]);
 }

@@ -23,6 +23,8 @@ const progressSchema = z.object({
   etaRange: z.object({ earliestAt: instantSchema, latestAt: instantSchema }).nullable(),
   /** The rider goes somewhere else before this door, other than this order's store. */
   stopsFirst: z.boolean(),
+  /** Null when there is no road to show. It changes whenever that road may have. */
+  roadId: z.string().nullable(),
 });
 export type TrackingProgress = z.infer<typeof progressSchema>;
 

@@ -26,6 +26,9 @@ declare module 'fastify' {
   }
 }
 
+const LONGEST_GATHERING_MS = 25;
+const RIDERS_PER_GATHERED_MS = 400;
+
 function signedOut(): ApiError {
   return new ApiError(401, 'signed_out', 'You have been signed out. Sign in again.');
 }
@@ -38,7 +41,15 @@ export function caller(request: FastifyRequest): TokenSession {
 
 /** Checks bearer tokens on routes and sockets. A route that states no access stops start-up. */
 export function registerAccess(app: App): void {
-  const findSession = createSessionFinder(app.db);
+  const findSession = createSessionFinder(app.db.hot);
+  // The larger the fleet, the sooner more pings come. Those checked together also share a commit.
+  const findPingSession = createSessionFinder(app.db.hot, {
+    gatherMs: () =>
+      Math.min(
+        LONGEST_GATHERING_MS,
+        Math.floor(app.sockets.count('rider') / RIDERS_PER_GATHERED_MS),
+      ),
+  });
 
   app.decorate('declaredRoutes', []);
   app.addHook('onRoute', ({ method, url, config }) => {
@@ -48,10 +59,10 @@ export function registerAccess(app: App): void {
 
   app.decorateRequest('session', null);
   app.addHook('onRequest', async (request) => {
-    const { access } = request.routeOptions.config;
+    const { access, line } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const session = token && (await findSession(token));
+    const session = token && (await (line === 'pings' ? findPingSession : findSession)(token));
     if (!session) throw signedOut();
     if (access !== 'signed-in' && access !== session.role) {
       throw new ApiError(403, 'forbidden', `Only ${access}s can do this.`);

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import type { Role } from '@pannier/domain';
 
-import { batchedLookup, type Sql } from '../database';
+import { batchedLookup, type BatchOptions, type Sql } from '../database';
 import { fingerprint } from '../hashing';
 
 export interface Session {
@@ -33,20 +33,24 @@ export async function startSession(tx: Sql, accountId: string): Promise<string> 
 }
 
 /** Looks tokens up in batches and caches none, so a revoked one stops working at once. */
-export function createSessionFinder(sql: Sql): SessionFinder {
-  const lookUp = batchedLookup('tokenHash', async (tokenHashes) => {
-    const rows = await sql.rows<TokenSession & { stale: boolean }>(
-      `SELECT token_hash, account_id, role, last_used_at < now() - interval '1 hour' AS stale
-         FROM sessions JOIN accounts ON accounts.id = account_id
-        WHERE token_hash = ANY ($1) AND disabled_at IS NULL
-          AND last_used_at > now() - interval '30 days'`,
-      [tokenHashes],
-    );
-    const stale = rows.filter((row) => row.stale).map((row) => row.tokenHash);
-    if (stale.length > 0) await markUsed(sql, stale);
-    return rows;
-  });
+export function createSessionFinder(sql: Sql, options?: BatchOptions): SessionFinder {
+  const lookUp = batchedLookup('tokenHash', (hashes) => readSessions(sql, hashes), options);
   return (token) => lookUp(fingerprint(token));
+}
+
+async function readSessions(sql: Sql, tokenHashes: string[]): Promise<TokenSession[]> {
+  // Every request comes through here, and pg takes far longer over rows than over one value.
+  const { sessions, stale } = await sql.one<{ sessions: TokenSession[]; stale: string[] | null }>(
+    `SELECT coalesce(json_agg(found), '[]') AS sessions,
+            json_agg(token_hash) FILTER (WHERE last_used_at < now() - interval '1 hour') AS stale
+       FROM sessions JOIN accounts ON accounts.id = account_id,
+            LATERAL (SELECT token_hash AS "tokenHash", account_id AS "accountId", role) found
+      WHERE token_hash = ANY (string_to_array($1, ',')) AND disabled_at IS NULL
+        AND last_used_at > now() - interval '30 days'`,
+    [tokenHashes.join()],
+  );
+  if (stale) await markUsed(sql, stale);
+  return sessions;
 }
 
 async function markUsed(sql: Sql, tokenHashes: string[]): Promise<void> {

@@ -1,11 +1,24 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 // While statements fail slowly, calls would otherwise pile up without end.
 const LONGEST_WAIT_BEHIND_FAILURES_MS = 5000;
+const WORTH_A_STATEMENT = 32;
 
-interface Waiting<Input, Output> {
-  input: Input;
-  sinceMs: number;
-  resolve: (output: Output) => void;
-  reject: (error: unknown) => void;
+export interface BatchOptions {
+  maxSize?: number;
+  /** How long a few calls that follow a batch may wait for more. */
+  gatherMs?: () => number;
+}
+
+/** For work that nobody is waiting on. */
+export const UNHURRIED: BatchOptions = { gatherMs: () => 50 };
+
+class Batch<Input, Output> {
+  readonly inputs: Input[] = [];
+  readonly openedMs = Date.now();
+  resolve!: (output: Output) => void;
+  reject!: (error: unknown) => void;
+  readonly output = new Promise<Output>((...settlers) => ([this.resolve, this.reject] = settlers));
 }
 
 /**
@@ -14,46 +27,45 @@ interface Waiting<Input, Output> {
  */
 export function batched<Input, Output>(
   runBatch: (inputs: Input[]) => Promise<Output>,
-  maxSize = 1000,
+  { maxSize = 1000, gatherMs }: BatchOptions = {},
 ): (input: Input) => Promise<Output> {
-  const waiting: Waiting<Input, Output>[] = [];
+  const waiting: Batch<Input, Output>[] = [];
   let running = false;
 
   async function drain(): Promise<void> {
-    while (waiting.length > 0) {
-      const batch = waiting.splice(0, maxSize);
+    for (let batch = waiting.shift(); batch; batch = waiting.shift()) {
       try {
-        const output = await runBatch(batch.map((call) => call.input));
-        for (const call of batch) call.resolve(output);
+        batch.resolve(await runBatch(batch.inputs));
       } catch (error) {
+        batch.reject(error);
         const oldestMs = Date.now() - LONGEST_WAIT_BEHIND_FAILURES_MS;
-        const late = waiting.splice(
-          0,
-          waiting.findLastIndex((call) => call.sinceMs < oldestMs) + 1,
-        );
-        for (const call of [...batch, ...late]) call.reject(error);
+        while (waiting[0] && waiting[0].openedMs < oldestMs) waiting.shift()?.reject(error);
       }
+      const restMs = (waiting[0]?.inputs.length ?? 0) < WORTH_A_STATEMENT && gatherMs?.();
+      if (restMs) await sleep(restMs);
     }
     running = false;
   }
 
-  return (input) =>
-    new Promise((resolve, reject) => {
-      waiting.push({ input, sinceMs: Date.now(), resolve, reject });
-      if (running) return;
-      running = true;
-      setImmediate(drain);
-    });
+  return (input) => {
+    let batch = waiting.at(-1);
+    if (!batch || batch.inputs.length === maxSize) waiting.push((batch = new Batch()));
+    batch.inputs.push(input);
+    if (!running) setImmediate(drain);
+    running = true;
+    return batch.output;
+  };
 }
 
 /** Finds one row by its `key`, in a statement shared with the look-ups that arrive with it. */
 export function batchedLookup<Key extends string, Row extends Record<Key, string>>(
   key: Key,
   readRows: (keys: string[]) => Promise<Row[]>,
+  options?: BatchOptions,
 ): (wanted: string) => Promise<Row | undefined> {
   const read = batched(async (keys: string[]) => {
     const rows = await readRows([...new Set(keys)]);
     return new Map<string, Row>(rows.map((row) => [row[key], row]));
-  });
+  }, options);
   return (wanted) => read(wanted).then((rows) => rows.get(wanted));
 }

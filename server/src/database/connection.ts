@@ -3,6 +3,7 @@ import { parseIntoClientConfig } from 'pg-connection-string';
 
 import { isThisHost } from '../settings';
 
+export const STATEMENT_TIMEOUT_MS = 15_000;
 const CONNECT_TIMEOUT_MS = 5000;
 const SESSION_SETTINGS = [
   // Times are read in this one spelling, whatever the database's own defaults are.
@@ -12,10 +13,12 @@ const SESSION_SETTINGS = [
   'tcp_keepalives_idle=25',
   'tcp_keepalives_interval=5',
   'tcp_keepalives_count=3',
+  // Compiling takes longer than any of these statements does.
+  'jit=off',
 ];
 
 /** How every client reaches PostgreSQL: over TLS, unless it is on this host. */
-export function connectionConfig(url: string): pg.ClientConfig {
+export function connectionConfig(url: string, moreSettings: string[] = []): pg.ClientConfig {
   const config = parseIntoClientConfig(url);
   const remote = !isThisHost(config.host || process.env.PGHOST || '');
   if (remote && config.ssl === false) {
@@ -24,7 +27,7 @@ export function connectionConfig(url: string): pg.ClientConfig {
   return {
     application_name: 'pannier',
     ...config,
-    options: [config.options, ...SESSION_SETTINGS].join(' -c '),
+    options: [config.options, ...SESSION_SETTINGS, ...moreSettings].join(' -c '),
     ssl: config.ssl ?? remote,
     keepAlive: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,

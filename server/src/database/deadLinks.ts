@@ -1,6 +1,9 @@
 import pg from 'pg';
 
+import { STATEMENT_TIMEOUT_MS } from './connection';
+
 const SUSPECT_AFTER_MS = 1000;
+const SURELY_DEAD_AFTER_MS = STATEMENT_TIMEOUT_MS + 1000;
 const CHECK_EVERY_MS = 250;
 const PROBE_TIMEOUT_MS = 2000;
 
@@ -12,8 +15,9 @@ const STILL_WORKING = `
 interface Link {
   client: pg.Client;
   backendPid?: number;
-  /** When the statement that it is running was sent. */
-  sentAt?: number | undefined;
+  unanswered: number;
+  /** Since when its next answer has been awaited. */
+  awaitedSince: number;
 }
 
 /**
@@ -29,7 +33,7 @@ export class DeadLinkFinder {
   constructor(private readonly config: pg.ClientConfig) {}
 
   async add(client: pg.Client): Promise<void> {
-    const link: Link = { client };
+    const link: Link = { client, unanswered: 0, awaitedSince: 0 };
     this.links.set(client, link);
     client.once('end', () => this.links.delete(client));
     const { rows } = await this.watch(client, client.query('SELECT pg_backend_pid() AS pid'));
@@ -38,13 +42,13 @@ export class DeadLinkFinder {
 
   async watch<Result>(client: pg.Client, statement: Promise<Result>): Promise<Result> {
     const link = this.links.get(client);
-    if (link) link.sentAt = performance.now();
+    if (link && link.unanswered++ === 0) link.awaitedSince = performance.now();
     try {
       const result = await statement;
       this.answers += 1;
       return result;
     } finally {
-      if (link) link.sentAt = undefined;
+      if (link && --link.unanswered > 0) link.awaitedSince = performance.now();
     }
   }
 
@@ -54,14 +58,17 @@ export class DeadLinkFinder {
 
   private async check(): Promise<void> {
     const silentSince = performance.now() - SUSPECT_AFTER_MS;
-    const isSilent = ({ sentAt = Infinity }: Link): boolean => sentAt < silentSince;
+    const isSilent = (link: Link): boolean =>
+      link.unanswered > 0 && link.awaitedSince < silentSince;
     const links = [...this.links.values()];
     if (this.checkedAt > silentSince || !links.some(isSilent)) return;
 
     this.checkedAt = Infinity;
     const working = await this.findWorking(links);
     this.checkedAt = performance.now();
-    const idle = links.filter((link) => !working.includes(link));
+    const isOverdue = (link: Link): boolean =>
+      isSilent(link) && link.awaitedSince < this.checkedAt - SURELY_DEAD_AFTER_MS;
+    const idle = links.filter((link) => !working.includes(link) || isOverdue(link));
     if (!idle.some(isSilent)) return;
     // Whatever ended one connection has most likely ended those that lay unused beside it.
     const error = Object.assign(new Error('The link to the database is dead'), {

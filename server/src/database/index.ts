@@ -3,3 +3,5 @@ export * from './connection';
 export * from './database';
 export * from './faults';
 export * from './migrate';
+export type { Sql } from './sql';
+export type { Transaction } from './transaction';

@@ -5,7 +5,7 @@ import { runner } from 'node-pg-migrate';
 
 import { MIGRATIONS_DIR } from '../paths';
 import { connectionConfig } from './connection';
-import type { Sql } from './database';
+import type { Sql } from './sql';
 
 export async function missingMigrations(sql: Sql): Promise<string[]> {
   const applied = await sql.rows<{ name: string }>('SELECT name FROM migrations');

@@ -17,10 +17,17 @@ export async function runPrepared(
   if (values?.length && !names.has(text) && namesGiven < MOST_NAMES) {
     names.set(text, `pannier_${(namesGiven += 1)}`);
   }
+  // With pg's own promise, or its `query_timeout`, V8 keeps every result until a full collection.
+  const answer = new Promise<pg.QueryArrayResult>((resolve, reject) => {
+    const statement = { name: names.get(text), text, values, rowMode: 'array' } as const;
+    client.query(statement, (error, result) => (error ? reject(error) : resolve(result)));
+  });
   try {
-    return await client.query({ name: names.get(text), text, values, rowMode: 'array' });
+    return await answer;
   } catch (error) {
     if (isOutdatedStatement(error)) names.clear();
+    // The trace then leads to the caller, and not to pg's parser.
+    Error.captureStackTrace(error as Error);
     throw error;
   }
 }

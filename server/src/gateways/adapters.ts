@@ -1,7 +1,7 @@
 import { APP_SCHEME, type Device, textSchema } from '@pannier/domain';
 import * as z from 'zod';
 
-import { batchedLookup, type Sql } from '../database';
+import { batchedLookup, type Database } from '../database';
 import type { CallGateway, PayoutGateway, PushGateway, SmsGateway } from './gateways';
 import type { SignedPost } from './signedPost';
 
@@ -19,9 +19,9 @@ export function smsAdapter(post: SignedPost): SmsGateway {
   return { send: async (id, sms) => void (await post(id, sms)) };
 }
 
-export function pushAdapter(post: SignedPost, sql: Sql): PushGateway {
+export function pushAdapter(post: SignedPost, db: Database): PushGateway {
   const deviceOf = batchedLookup('accountId', (riderIds) =>
-    sql.rows<{ accountId: string; device: Device }>(
+    db.hot.rows<{ accountId: string; device: Device }>(
       'SELECT account_id, device FROM sessions WHERE account_id = ANY ($1) AND device IS NOT NULL',
       [riderIds],
     ),
@@ -29,7 +29,7 @@ export function pushAdapter(post: SignedPost, sql: Sql): PushGateway {
   return {
     async registerDevice(riderId, device) {
       // A phone that changes hands stops ringing for its previous rider.
-      await sql.run(
+      await db.run(
         `UPDATE sessions SET device = CASE WHEN account_id = $1 THEN $2::jsonb END
           WHERE account_id = $1 OR device = $2`,
         [riderId, device],

@@ -1,4 +1,4 @@
-import type { Sql } from '../database';
+import type { Database } from '../database';
 import type { Settings } from '../settings';
 import { callAdapter, payoutAdapter, pushAdapter, smsAdapter } from './adapters';
 import type { Gateways } from './gateways';
@@ -6,13 +6,13 @@ import { type SignedPost, signedPost } from './signedPost';
 import { smtpGateway } from './smtp';
 
 /** The production adapter of each gateway that the settings name. */
-export function connectGateways(settings: Settings, sql: Sql): Gateways {
+export function connectGateways(settings: Settings, db: Database): Gateways {
   const { GATEWAY_SECRET, SMTP_URL, MAIL_FROM, PUBLIC_URL } = settings;
   const over = <Gateway>(
     url: string | undefined,
-    adapter: (post: SignedPost, sql: Sql) => Gateway,
+    adapter: (post: SignedPost, db: Database) => Gateway,
   ): Gateway | undefined =>
-    url && GATEWAY_SECRET ? adapter(signedPost(url, GATEWAY_SECRET), sql) : undefined;
+    url && GATEWAY_SECRET ? adapter(signedPost(url, GATEWAY_SECRET), db) : undefined;
 
   return {
     mail:

@@ -1,4 +1,4 @@
-import { SERVER_TIME_HEADER } from '@pannier/domain';
+import { SERVER_TIME_HEADER, SOCKET_PATH } from '@pannier/domain';
 import helmet from 'helmet';
 
 import type { Transport } from '../settings';
@@ -34,6 +34,8 @@ export function registerHeaders(app: App, transport: Transport): void {
     }
     // No browser can be sent to a route that needs a rider's token, and riders pay for every byte.
     if (request.routeOptions.config.access === 'rider') return done();
+    // A socket would hold these unsent for as long as it is open.
+    if (request.headers.upgrade && request.routeOptions.url === SOCKET_PATH) return done();
     reply.header('x-robots-tag', 'noindex, nofollow');
     setBrowserHeaders(request.raw, reply.raw, () => done());
   });

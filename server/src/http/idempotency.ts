@@ -1,7 +1,7 @@
 import type { ErrorReply } from '@pannier/domain';
 import type { FastifyRequest } from 'fastify';
 
-import type { Sql } from '../database';
+import type { Transaction } from '../database';
 import { fingerprint } from '../hashing';
 import { ApiError } from './errors';
 
@@ -10,7 +10,7 @@ const MAX_KEY_LENGTH = 255;
 const KEPT_REFUSALS = [409, 422];
 
 /** Throwing an `ApiError` undoes the work. Returning one commits the work, then refuses. */
-type Work<Reply> = (tx: Sql) => Promise<Reply | ApiError>;
+type Work<Reply> = (tx: Transaction) => Promise<Reply | ApiError>;
 
 interface Claim {
   key: string;
@@ -42,7 +42,7 @@ function replay<Reply>({ status, body }: StoredReply): Reply | ApiError {
 }
 
 async function runClaimed<Reply>(
-  tx: Sql,
+  tx: Transaction,
   { key, accountId, orderId }: Claim,
   work: Work<Reply>,
 ): Promise<Reply | ApiError> {
@@ -58,7 +58,7 @@ async function runClaimed<Reply>(
   const result = await work(tx);
   const [status, body] =
     result instanceof ApiError ? [result.statusCode, result.body] : [200, result];
-  await tx.run(
+  tx.queue(
     `UPDATE stored_replies
         SET status = $2, body = $3, order_id = coalesce(order_id, ($3::json ->> 'orderId')::uuid)
       WHERE key = $1`,

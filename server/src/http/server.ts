@@ -34,12 +34,12 @@ function trustedProxies(transport: Transport): FastifyServerOptions['trustProxy'
   return Array.isArray(trusted) ? trusted : (_address, hop) => hop < trusted.hops;
 }
 
-const compiledSchemas = new WeakMap<z.ZodType, z.ZodType>();
-
 /** Compiles on first use, so that a restart does not wait for every route's schemas. */
-function compiled(schema: z.ZodType): z.ZodType {
-  if (!compiledSchemas.has(schema)) compiledSchemas.set(schema, z.compile(schema));
-  return compiledSchemas.get(schema) ?? schema;
+function compiledLater<Output>(
+  compile: () => (data: unknown) => Output,
+): (data: unknown) => Output {
+  let compiled: ((data: unknown) => Output) | undefined;
+  return (data) => (compiled ??= compile())(data);
 }
 
 /** Fastify with routes typed by zod schemas, one error shape and one log line per request. */
@@ -57,12 +57,15 @@ export function createHttpServer(transport: Transport, log: Logger): App {
     frameworkErrors: (_error, request, reply) => sendError(notFound(), request, reply),
   };
   const app = Fastify(options).withTypeProvider<ZodTypeProvider>();
-  app.setValidatorCompiler<z.ZodType>(
-    (route) => (input) => validatorCompiler({ ...route, schema: compiled(route.schema) })(input),
+  app.setValidatorCompiler<z.ZodType>((route) =>
+    compiledLater(() => validatorCompiler({ ...route, schema: z.compile(route.schema) })),
   );
   // The provider's own serializer encodes, which a compiled schema does no faster.
-  app.setSerializerCompiler<z.ZodType>(
-    (route) => (reply) => JSON.stringify(compiled(route.schema).parse(reply)),
+  app.setSerializerCompiler<z.ZodType>((route) =>
+    compiledLater(() => {
+      const schema = z.compile(route.schema);
+      return (reply) => JSON.stringify(schema.parse(reply));
+    }),
   );
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));

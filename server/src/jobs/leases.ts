@@ -1,4 +1,4 @@
-import { batched, type Sql } from '../database';
+import { batched, type Database, type Sql, UNHURRIED } from '../database';
 
 /** A killed server's jobs are free again after this. A run must end well within it. */
 const LEASE_S = 60;
@@ -59,8 +59,12 @@ export async function releaseJob(
 }
 
 /** Removes a job that is done, unless it was scheduled anew while it ran. */
-export function createJobFinisher(sql: Sql): (job: Job) => Promise<void> {
-  const remove = (jobs: Job[], whenLocked: '' | 'SKIP LOCKED'): Promise<{ id: number }[]> =>
+export function createJobFinisher(db: Database): (job: Job) => Promise<void> {
+  const remove = (
+    sql: Sql,
+    jobs: Job[],
+    whenLocked: '' | 'SKIP LOCKED',
+  ): Promise<{ id: number }[]> =>
     sql.rows(
       `DELETE FROM jobs WHERE id = ANY (ARRAY(
          SELECT id FROM jobs
@@ -70,10 +74,10 @@ export function createJobFinisher(sql: Sql): (job: Job) => Promise<void> {
       [jobs.map((job) => job.id), jobs.map((job) => job.revision)],
     );
   // Waiting for one row while holding others could deadlock, so only a lone job waits.
-  const removeTogether = batched((jobs: Job[]) => remove(jobs, 'SKIP LOCKED'));
+  const removeTogether = batched((jobs: Job[]) => remove(db.hot, jobs, 'SKIP LOCKED'), UNHURRIED);
   return async (job) => {
     if ((await removeTogether(job)).some(({ id }) => id === job.id)) return;
-    if ((await remove([job], '')).length > 0) return;
-    await releaseJob(sql, job, { delayS: 0, failed: false });
+    if ((await remove(db, [job], '')).length > 0) return;
+    await releaseJob(db, job, { delayS: 0, failed: false });
   };
 }

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import type { Sql } from '../database';
+import type { Database } from '../database';
 import type { Logger } from '../logging';
 import { claimDueJobs, createJobFinisher, type Job, releaseJob } from './leases';
 
@@ -21,6 +21,8 @@ interface Kind {
   handler: JobHandler<unknown>;
   /** Each kind has slots of its own, so a hanging gateway holds up no other work. */
   freeSlots: number;
+  /** More jobs may be waiting, so a slot that comes free is filled without waiting for the poll. */
+  isShortOfSlots?: boolean;
   recurring: boolean;
 }
 
@@ -34,10 +36,10 @@ export class JobRunner {
   private stopped = false;
 
   constructor(
-    private readonly sql: Sql,
+    private readonly db: Database,
     private readonly log: Logger,
   ) {
-    this.finish = createJobFinisher(sql);
+    this.finish = createJobFinisher(db);
   }
 
   handle<Payload>(
@@ -60,7 +62,7 @@ export class JobRunner {
 
   async start(): Promise<void> {
     const recurring = [...this.kinds].filter(([, kind]) => kind.recurring).map(([name]) => name);
-    await this.sql.run(
+    await this.db.run(
       `INSERT INTO jobs (kind, key) SELECT unnest($1::text[]), 'recurring' ON CONFLICT DO NOTHING`,
       [recurring],
     );
@@ -79,8 +81,7 @@ export class JobRunner {
     while (!this.stopped) {
       this.pause = new AbortController();
       try {
-        const room = new Map([...this.kinds].map(([name, kind]) => [name, kind.freeSlots]));
-        for (const job of await claimDueJobs(this.sql, room)) this.launch(job);
+        await this.claim();
         reachable = true;
       } catch (err) {
         if (reachable) this.log.error({ err }, 'cannot claim jobs');
@@ -91,17 +92,24 @@ export class JobRunner {
     }
   }
 
-  private launch(job: Job): void {
-    const kind = this.kinds.get(job.kind);
-    if (!kind) return;
+  private async claim(): Promise<void> {
+    const room = new Map([...this.kinds].map(([name, kind]) => [name, kind.freeSlots]));
+    const claimed = await claimDueJobs(this.db.hot, room);
+    for (const [name, kind] of this.kinds) {
+      const jobs = claimed.filter((job) => job.kind === name);
+      kind.isShortOfSlots = jobs.length === room.get(name);
+      for (const job of jobs) this.launch(job, kind);
+    }
+  }
+
+  private launch(job: Job, kind: Kind): void {
     kind.freeSlots -= 1;
     const run = this.attempt(job, kind.handler)
       .catch((err) => this.log.error({ err, kind: job.kind }, 'job waits for its lease to end'))
       .finally(() => {
         this.runs.delete(run);
-        // Look again at once where more may be waiting: in the job's lane, or for a slot.
         kind.freeSlots += 1;
-        this.pause.abort();
+        if (kind.isShortOfSlots) this.pause.abort();
       });
     this.runs.add(run);
   }
@@ -109,12 +117,12 @@ export class JobRunner {
   private async attempt(job: Job, handler: JobHandler<unknown>): Promise<void> {
     try {
       const outcome = await handler(job);
-      if (outcome) await releaseJob(this.sql, job, { delayS: outcome.againInS, failed: false });
+      if (outcome) await releaseJob(this.db, job, { delayS: outcome.againInS, failed: false });
       else await this.finish(job);
     } catch (err) {
       this.log.warn({ err, kind: job.kind, attempts: job.attempts }, 'job failed');
       const delayS = Math.min(MAX_BACKOFF_S, 2 ** (job.attempts - 1)) * (1 - Math.random() / 4);
-      await releaseJob(this.sql, job, { delayS, failed: true });
+      await releaseJob(this.db, job, { delayS, failed: true });
     }
   }
 }

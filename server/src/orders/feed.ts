@@ -1,16 +1,30 @@
-import type { Point } from '@pannier/domain';
+import type { Order, Point, ServerEvent } from '@pannier/domain';
 
-import { batched } from '../database';
+import { batched, UNHURRIED } from '../database';
 import type { App } from '../http';
 import { markOffersSeen, type OfferSeen } from './offers';
-import { RIDER_POSITION, riderView, seenFrom } from './riderView';
+import { metresToStore, RIDER_POSITION, riderView } from './riderView';
 import { ORDER_COLUMNS, type OrderRow } from './rows';
 
 type OrderWithAudience = OrderRow & { audience: [riderId: string, position: Point | null][] };
 
+// No text can hold this, since JSON escapes its quotes.
+const DISTANCE_FIELD = `"${'distanceToStoreM' satisfies keyof Order}":`;
+
+/** Serializes an order once for a whole zone, whose riders differ only in their way to the store. */
+function framesOf(row: OrderRow): (position: Point | null) => string {
+  const order = riderView(row);
+  const event: ServerEvent =
+    order.state === 'offered'
+      ? { type: 'offer', order }
+      : { type: 'order_update', orderId: order.id, order };
+  const [before, after] = JSON.stringify(event).split(`${DISTANCE_FIELD}null`);
+  return (position) => `${before}${DISTANCE_FIELD}${metresToStore(position, row)}${after}`;
+}
+
 /** Sends each changed order to whoever may see it now, as read in that same snapshot. */
 async function sendOrders({ db, sockets }: App, orderIds: string[]): Promise<void> {
-  const rows = await db.rows<OrderWithAudience>(
+  const rows = await db.hot.rows<OrderWithAudience>(
     `SELECT ${ORDER_COLUMNS}, to_json(ARRAY(
               SELECT json_build_array(rider_id, rider_position) FROM (
                 SELECT rider_id, ${RIDER_POSITION}
@@ -25,24 +39,16 @@ async function sendOrders({ db, sockets }: App, orderIds: string[]): Promise<voi
     [orderIds],
   );
   for (const row of rows) {
-    const view = riderView(row);
+    const frameFor = framesOf(row);
     for (const [riderId, position] of row.audience) {
-      if (!sockets.has('rider', riderId)) continue;
-      const order = seenFrom(position, view);
-      sockets.send(
-        'rider',
-        riderId,
-        order.state === 'offered'
-          ? { type: 'offer', order }
-          : { type: 'order_update', orderId: order.id, order },
-      );
+      sockets.sendJson('rider', riderId, frameFor(position));
     }
   }
 }
 
 /** Takes changed open offers off the screens of the zone's riders who no longer have them. */
 async function withdrawOpenOffers({ db, sockets }: App, orderIds: string[]): Promise<void> {
-  const withdrawn = await db.rows<{ orderId: string; riderIds: string[] }>(
+  const withdrawn = await db.hot.rows<{ orderId: string; riderIds: string[] }>(
     `SELECT id AS order_id, to_json(ARRAY(
               SELECT id FROM riders
                WHERE zone_id = orders.zone_id AND on_duty AND id IS DISTINCT FROM orders.rider_id
@@ -65,7 +71,7 @@ export function registerOrderFeed(app: App): void {
     for (const id of riderIds) sockets.send('rider', id, { type: 'changed', resource: 'orders' });
   });
 
-  const markSeen = batched((seen: OfferSeen[]) => markOffersSeen(db, seen));
+  const markSeen = batched((seen: OfferSeen[]) => markOffersSeen(db.hot, seen), UNHURRIED);
   sockets.on('ack', async ({ orderId }, peer) => {
     if (orderId && peer.audience === 'rider') await markSeen({ orderId, riderId: peer.id });
   });

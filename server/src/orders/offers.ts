@@ -1,6 +1,6 @@
 import { MAX_ACTIVE_ORDERS } from '@pannier/domain';
 
-import type { Sql } from '../database';
+import type { Sql, Transaction } from '../database';
 import { type ApiError, notFound } from '../http';
 import { type HeldRider, holdRider } from '../riders';
 import { belongsTo, isOfferedTo, onceAccepted } from './queries';
@@ -23,38 +23,53 @@ async function whyUnavailable(sql: Sql, rider: HeldRider, order: OrderRow): Prom
 }
 
 /** Holds the order, so that it cannot become another rider's before it is shown. */
-export async function checkMaySee(tx: Sql, riderId: string, orderId: string): Promise<void> {
+export async function checkMaySee(
+  tx: Transaction,
+  riderId: string,
+  orderId: string,
+): Promise<void> {
   const order = await holdOrder(tx, orderId);
   if (belongsTo(riderId, order) || (await isOfferedTo(tx, riderId, orderId))) return;
   throw await whyUnavailable(tx, await holdRider(tx, riderId), order);
 }
 
 /** A repeat by the winner succeeds, even past the deadline: their first reply may have been lost. */
-export async function acceptOffer(tx: Sql, riderId: string, orderId: string): Promise<void> {
+export async function acceptOffer(
+  tx: Transaction,
+  riderId: string,
+  orderId: string,
+): Promise<void> {
   const order = await holdOrder(tx, orderId);
   if (belongsTo(riderId, order)) {
     if (!order.endedAt) return;
     throw refusal(whyEnded(order.state));
   }
-  const rider = await holdRider(tx, riderId);
-  if (!(await isOfferedTo(tx, riderId, orderId))) throw await whyUnavailable(tx, rider, order);
+  const [rider, isOffered] = await Promise.all([
+    holdRider(tx, riderId),
+    isOfferedTo(tx, riderId, orderId),
+  ]);
+  if (!isOffered) throw await whyUnavailable(tx, rider, order);
   if (rider.activeOrders >= MAX_ACTIVE_ORDERS) throw refusal('rider_full');
-  await moveOrder(tx, { ...order, riderId }, 'accepted', { at: order.readAt });
+  moveOrder(tx, { ...order, riderId }, 'accepted', { at: order.readAt });
 }
 
 /** Hides an open offer from this rider, and returns a named one to the dispatcher. */
-export async function declineOffer(tx: Sql, riderId: string, orderId: string): Promise<void> {
+export async function declineOffer(
+  tx: Transaction,
+  riderId: string,
+  orderId: string,
+): Promise<void> {
   const order = await holdOrder(tx, orderId);
   if (belongsTo(riderId, order)) throw refusal('step_not_allowed');
   if (!(await isOfferedTo(tx, riderId, orderId))) {
     const reason = await whyUnavailable(tx, await holdRider(tx, riderId), order);
     if (reason.code !== 'offer_declined') throw reason;
   } else if (order.riderId) {
-    await tx.run('UPDATE orders SET rider_id = NULL, offer_expires_at = now() WHERE id = $1', [
+    tx.queue('UPDATE orders SET rider_id = NULL, offer_expires_at = now() WHERE id = $1', [
       orderId,
     ]);
   } else {
-    await tx.run(
+    tx.queue(
       `INSERT INTO offer_replies (order_id, rider_id, declined) VALUES ($1, $2, true)
        ON CONFLICT (order_id, rider_id) DO UPDATE SET declined = true`,
       [orderId, riderId],

@@ -1,6 +1,6 @@
 import { countOf, MAX_WRONG_PINS, type Proof, type Tap } from '@pannier/domain';
 
-import type { Sql } from '../database';
+import type { Transaction } from '../database';
 import { ApiError } from '../http';
 import { savePhoto } from '../photos';
 import type { OrderRow } from './rows';
@@ -12,18 +12,14 @@ interface CheckedProof extends Tap {
 }
 
 /** Writes proof, state and pay of a held order whose rider is at the door. */
-export async function completeDelivery(
-  tx: Sql,
-  order: OrderRow,
-  proof: CheckedProof,
-): Promise<void> {
-  await tx.run(
+export function completeDelivery(tx: Transaction, order: OrderRow, proof: CheckedProof): void {
+  tx.queue(
     `INSERT INTO proofs_of_delivery (order_id, photo_id, pin_entered, note, at)
      VALUES ($1, $2, $3, nullif($4, ''), $5)`,
     [order.id, proof.photoId, proof.pin, proof.note, proof.at],
   );
-  const deliveredAt = await moveOrder(tx, order, 'delivered', proof);
-  await tx.run(
+  const deliveredAt = moveOrder(tx, order, 'delivered', proof);
+  tx.queue(
     `INSERT INTO transactions (rider_id, type, amount, order_id, at)
      VALUES ($1, 'delivery', $2, $3, $4)`,
     [order.riderId, order.basePay, order.id, deliveredAt],
@@ -47,7 +43,7 @@ function pinRefused(triesLeft: number): ApiError {
 }
 
 export async function checkPin(
-  tx: Sql,
+  tx: Transaction,
   order: OrderRow,
   attempt: Pick<ProofAttempt, 'pin' | 'fingerprint'>,
 ): Promise<ApiError | undefined> {
@@ -59,15 +55,15 @@ export async function checkPin(
 }
 
 /** A wrong PIN's refusal is returned, not thrown, so that its count commits. */
-export function submitProof(tx: Sql, attempt: ProofAttempt): Promise<ApiError | undefined> {
+export function submitProof(tx: Transaction, attempt: ProofAttempt): Promise<ApiError | undefined> {
   return attemptStep(tx, { ...attempt, state: 'delivered' }, async (order) => {
     if (attempt.jpeg) {
       const photoId = await savePhoto(tx, order.id, attempt.riderId, attempt.jpeg);
-      await completeDelivery(tx, order, { ...attempt, pin: undefined, photoId });
+      completeDelivery(tx, order, { ...attempt, pin: undefined, photoId });
       return undefined;
     }
     const refused = await checkPin(tx, order, attempt);
-    if (!refused) await completeDelivery(tx, order, attempt);
+    if (!refused) completeDelivery(tx, order, attempt);
     return refused;
   });
 }

@@ -1,13 +1,13 @@
 import { type Order, type Point, rankOrders } from '@pannier/domain';
 
 import { batched, type Sql } from '../database';
-import { RIDER_POSITION, riderView, seenFrom } from './riderView';
+import { metresToStore, RIDER_POSITION, riderView } from './riderView';
 import { ORDER_COLUMNS, type OrderRow } from './rows';
 
 type PlacedOrder = OrderRow & { riderPosition: Point | null };
 
 function placedView(row: PlacedOrder): Order {
-  return seenFrom(row.riderPosition, riderView(row));
+  return { ...riderView(row), distanceToStoreM: metresToStore(row.riderPosition, row) };
 }
 
 /** Lists a rider's active orders and live offers, best first. After an outage a whole fleet asks. */

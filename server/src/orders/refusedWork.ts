@@ -1,6 +1,6 @@
 import type { RefusedWork } from '@pannier/domain';
 
-import type { Sql } from '../database';
+import type { Transaction } from '../database';
 import { ApiError, notFound } from '../http';
 import { savePhoto } from '../photos';
 import { onceAccepted } from './queries';
@@ -17,7 +17,7 @@ export interface RefusedWorkReport extends RefusedWork {
 
 /** Keeps a step of a held order once, however often it is reported. A repeat may add its photo. */
 export async function keepRefusedWork(
-  tx: Sql,
+  tx: Transaction,
   order: OrderRow,
   report: RefusedWorkReport,
 ): Promise<void> {
@@ -44,7 +44,7 @@ export async function keepRefusedWork(
 }
 
 /** The phone hands over work that it had to take out of its queue. */
-export async function reportRefusedWork(tx: Sql, report: RefusedWorkReport): Promise<void> {
+export async function reportRefusedWork(tx: Transaction, report: RefusedWorkReport): Promise<void> {
   const order = await holdOrder(tx, report.orderId);
   if (!(await onceAccepted(tx, report.riderId, report.orderId))) throw notFound('order');
   await keepRefusedWork(tx, order, report);

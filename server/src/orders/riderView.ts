@@ -57,7 +57,6 @@ export function riderView(row: OrderRow): Order {
   };
 }
 
-export function seenFrom(position: Point | null, order: Order): Order {
-  const store = { lat: order.storeLat, lng: order.storeLng };
-  return { ...order, distanceToStoreM: position && Math.round(distanceM(position, store)) };
+export function metresToStore(position: Point | null, row: OrderRow): number | null {
+  return position && Math.round(distanceM(position, { lat: row.storeLat, lng: row.storeLng }));
 }

@@ -1,6 +1,6 @@
 import type { Order, TimelineEntry } from '@pannier/domain';
 
-import type { Sql } from '../database';
+import type { Sql, Transaction } from '../database';
 import { notFound } from '../http';
 
 type Derived =
@@ -47,8 +47,8 @@ export async function readOrder(sql: Sql, orderId: string): Promise<OrderRow> {
 }
 
 /** Locks the order until the transaction ends. Take it before any lock on its rider. */
-export async function holdOrder(tx: Sql, orderId: string): Promise<OrderRow> {
+export function holdOrder(tx: Transaction, orderId: string): Promise<OrderRow> {
   // A statement that waited for the lock would still read the timeline as it was before.
-  await tx.run('SELECT FROM orders WHERE id = $1 FOR NO KEY UPDATE', [orderId]);
+  tx.queue('SELECT FROM orders WHERE id = $1 FOR NO KEY UPDATE', [orderId]);
   return readOrder(tx, orderId);
 }

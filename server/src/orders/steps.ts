@@ -1,6 +1,6 @@
 import { canMove, type OrderState, type Step, type Tap, trustedTime } from '@pannier/domain';
 
-import type { Sql } from '../database';
+import type { Transaction } from '../database';
 import { type ApiError, notFound } from '../http';
 import { belongsTo, isOfferedTo, onceAccepted } from './queries';
 import { refusal, type RefusalCode, whyEnded } from './refusals';
@@ -10,20 +10,15 @@ import { holdOrder, type OrderRow } from './rows';
 const RIDER_STATES: OrderState[] = ['at_store', 'picked_up', 'near_customer', 'failed'];
 
 /** Moves a held order and writes the event. Gives the step's time on the server's clock. */
-export async function moveOrder(
-  tx: Sql,
-  order: OrderRow,
-  state: OrderState,
-  tap: Tap,
-): Promise<string> {
+export function moveOrder(tx: Transaction, order: OrderRow, state: OrderState, tap: Tap): string {
   const correctedAt = trustedTime(tap, order.timeline.at(-1)?.at ?? order.createdAt, order.readAt);
-  await tx.run(
+  tx.queue(
     `INSERT INTO status_events
        (order_id, rider_id, state, at, corrected_at, received_at, lat, lng, note)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, nullif($9, ''))`,
     [order.id, order.riderId, state, tap.at, correctedAt, order.readAt, tap.lat, tap.lng, tap.note],
   );
-  await tx.run(
+  tx.queue(
     `UPDATE orders
         SET state = $2::text, rider_id = $3,
             ended_at = CASE WHEN has_ended($2::text) THEN $4::timestamptz END
@@ -49,7 +44,7 @@ function whyTooLate(riderId: string, order: OrderRow): RefusalCode | undefined {
  * comes too late is kept for support, and its refusal is returned so that the keeping commits.
  */
 export async function attemptStep(
-  tx: Sql,
+  tx: Transaction,
   attempt: StepAttempt,
   apply: (order: OrderRow) => Promise<ApiError | undefined>,
 ): Promise<ApiError | undefined> {
@@ -69,11 +64,11 @@ export async function attemptStep(
   return apply(order);
 }
 
-export function takeStep(tx: Sql, attempt: StepAttempt): Promise<ApiError | undefined> {
+export function takeStep(tx: Transaction, attempt: StepAttempt): Promise<ApiError | undefined> {
   if (attempt.state === 'delivered') throw refusal('proof_required');
   if (!RIDER_STATES.includes(attempt.state)) throw refusal('step_not_allowed');
   return attemptStep(tx, attempt, async (order) => {
-    await moveOrder(tx, order, attempt.state, attempt);
+    moveOrder(tx, order, attempt.state, attempt);
     return undefined;
   });
 }

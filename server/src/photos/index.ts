@@ -1,13 +1,10 @@
 import { caller } from '../auth';
 import { type App, idParamsSchema, notFound } from '../http';
-import { acceptUploads } from './uploads';
 
 export * from './storage';
-export { photoUploadShape } from './uploads';
+export { acceptUploads, photoUploadShape } from './uploads';
 
-export async function registerPhotos(app: App): Promise<void> {
-  await acceptUploads(app);
-
+export function registerPhotos(app: App): void {
   app.get(
     '/photos/:id',
     {

@@ -26,7 +26,7 @@ async function reencode([upload]: Buffer[]): Promise<Buffer> {
 }
 
 // Password hashes and host names need the same four threads, and one image can take seconds.
-const queues = [batched(reencode, 1), batched(reencode, 1)] as const;
+const queues = [batched(reencode, { maxSize: 1 }), batched(reencode, { maxSize: 1 })] as const;
 let turn: 0 | 1 = 0;
 
 /** An upright JPEG of bounded size, without the metadata that says where it was taken. */

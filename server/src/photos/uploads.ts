@@ -5,13 +5,6 @@ import * as z from 'zod';
 
 import { ApiError, type App } from '../http';
 
-declare module 'fastify' {
-  interface FastifyContextConfig {
-    /** The body may also come as multipart, with a `photo` file. */
-    takesPhoto?: boolean;
-  }
-}
-
 function numberFromForm(field: unknown): unknown {
   return typeof field === 'string' && field.trim() ? Number(field) : field;
 }
@@ -42,11 +35,10 @@ async function readForm(request: FastifyRequest): Promise<void> {
   request.body = Object.fromEntries(fields);
 }
 
-export async function acceptUploads(app: App): Promise<void> {
-  await app.register(multipart, {
+/** Lets the routes of `scope` take their body as multipart too, with a `photo` file. */
+export async function acceptUploads(scope: App): Promise<void> {
+  await scope.register(multipart, {
     limits: { files: 1, fileSize: MAX_PHOTO_BYTES, fields: 20, fieldSize: 8192, parts: 21 },
   });
-  app.addHook('onRoute', (route) => {
-    if (route.config?.takesPhoto) route.preValidation = readForm;
-  });
+  scope.addHook('preValidation', readForm);
 }

@@ -23,6 +23,8 @@ declare module 'fastify' {
 
 const MAKE_DAYS_EVERY_S = 3600;
 const LARGEST_LIVE_BATCH = 10;
+// With all of a flood in one statement, the server would stand idle while PostgreSQL works.
+const LIVE_PER_STATEMENT = 128;
 const BACKLOGS_PER_STATEMENT = 20;
 
 export function registerPings(app: App): void {
@@ -32,13 +34,13 @@ export function registerPings(app: App): void {
   app.jobs.every('pings.make_days', MAKE_DAYS_EVERY_S, () => makeComingPingDays(db));
 
   async function storeAndAnnounce(batches: RiderPings[]): Promise<void> {
-    const moved = await storePings(db, batches);
-    for (const riderId of moved) bus.publish('position', riderId);
+    const moved = await storePings(db.hot, batches);
+    bus.publish('position', moved);
     app.pings.emit('moved', moved);
   }
   // Phones that come back into signal have a queue of their own, so live markers never wait.
-  const storeLive = batched(storeAndAnnounce);
-  const storeBacklog = batched(storeAndAnnounce, BACKLOGS_PER_STATEMENT);
+  const storeLive = batched(storeAndAnnounce, { maxSize: LIVE_PER_STATEMENT });
+  const storeBacklog = batched(storeAndAnnounce, { maxSize: BACKLOGS_PER_STATEMENT });
 
   // A city sends 50 million a day. The metrics count them.
   const warningsOnly = app.log.child({}, { level: 'warn' });

@@ -23,7 +23,7 @@ function toRow(rider: string, ping: Ping): object {
   return {
     rider,
     sent: Date.parse(ping.at) / SECOND_MS,
-    claimed: Date.parse(ping.correctedAt ?? ping.at) / SECOND_MS,
+    claimed: ping.correctedAt && Date.parse(ping.correctedAt) / SECOND_MS,
     lat: ping.lat,
     lng: ping.lng,
     heading: reading(ping.heading, MAX_HEADING),
@@ -34,12 +34,11 @@ function toRow(rider: string, ping: Ping): object {
 }
 
 // The first two inserts are sorted, and each needs all of the one before. Servers therefore take
-// their locks in one sequence, and cannot deadlock. JSON, unlike an array, hides a batch's size
-// from the planner, which then keeps one plan.
+// their locks in one sequence, and cannot deadlock.
 const STORE_PINGS = `
   WITH fixes AS (
-    SELECT rider AS rider_id, to_timestamp(claimed) AS claimed, to_timestamp(sent) AS sent,
-           lat, lng, heading, speed, accuracy, usable
+    SELECT rider AS rider_id, to_timestamp(coalesce(claimed, sent)) AS claimed,
+           to_timestamp(sent) AS sent, lat, lng, heading, speed, accuracy, usable
       FROM json_to_recordset($1) AS fix (
              rider uuid, sent float8, claimed float8, lat float8, lng float8,
              heading real, speed real, accuracy real, usable boolean)

@@ -11,7 +11,7 @@ const PREFIX = 'pannier_';
 // 200 ids stay under NOTIFY's limit of 8,000 bytes.
 const IDS_PER_NOTICE = 200;
 // Each notice costs every server a few statements, however few ids it holds.
-const GATHER_MS = 25;
+const GATHER_MS = 40;
 const RETRY_AFTER_MS = 1000;
 
 type Announce = (id: string) => void;
@@ -47,21 +47,21 @@ export class Bus {
   }
 
   /** For hot paths, after their commit. Elsewhere the `announce` trigger is simpler. */
-  publish(channel: string, id: string): void {
+  publish(channel: string, ids: string[]): void {
     const send =
       this.senders.get(channel) ??
       this.inRounds(
         channel,
-        (ids) =>
+        (round) =>
           this.sql.run('SELECT pg_notify($1, $2)', [
             PREFIX + channel,
-            this.signature + ids.join(','),
+            this.signature + round.join(','),
           ]),
         GATHER_MS,
       );
     this.senders.set(channel, send);
-    send(id);
-    for (const receive of this.receivers.get(PREFIX + channel) ?? []) receive(id);
+    ids.forEach(send);
+    this.deliver(PREFIX + channel, ids);
   }
 
   async start(): Promise<void> {
@@ -73,7 +73,7 @@ export class Bus {
       onNotice: (channel, payload) => {
         if (payload.startsWith(this.signature)) return;
         const ids = payload.split(',').filter((id) => z.regexes.guid.test(id));
-        for (const receive of this.receivers.get(channel) ?? []) ids.forEach(receive);
+        this.deliver(channel, ids);
       },
     });
   }
@@ -81,6 +81,10 @@ export class Bus {
   async stop(): Promise<void> {
     this.stopped = true;
     await this.stopListening?.();
+  }
+
+  private deliver(name: string, ids: string[]): void {
+    for (const receive of this.receivers.get(name) ?? []) ids.forEach(receive);
   }
 
   private inRounds(channel: string, work: (ids: string[]) => unknown, gatherMs = 0): Announce {

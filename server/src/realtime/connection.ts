@@ -28,7 +28,7 @@ function readEvent(frame: string): ClientEvent {
 export function serveConnection(socket: WebSocket, hub: SocketHub, log: Logger): void {
   let peer: Peer | undefined;
   let deadline = setTimeout(() => socket.terminate(), HELLO_WITHIN_MS);
-  let window = { endsAt: 0, events: 0 };
+  const window = { endsAt: 0, events: 0 };
   let previous = Promise.resolve();
 
   async function greet(hello: EventOf<'hello'>): Promise<void> {
@@ -65,7 +65,7 @@ export function serveConnection(socket: WebSocket, hub: SocketHub, log: Logger):
   socket.on('message', (data) => {
     if (socket.readyState !== socket.OPEN) return;
     const now = Date.now();
-    if (now > window.endsAt) window = { endsAt: now + RATE_WINDOW_MS, events: 0 };
+    if (now > window.endsAt) [window.endsAt, window.events] = [now + RATE_WINDOW_MS, 0];
     window.events += 1;
     if (window.events > MAX_EVENTS_PER_WINDOW) return socket.close(CLOSE_POLICY);
     if (peer) deadline.refresh();

@@ -73,10 +73,13 @@ export class SocketHub {
   sendToEach(audience: Audience, ids: Iterable<string>, event: ServerEvent): void {
     let frame: string | undefined;
     for (const id of ids) {
-      for (const socket of this.open[audience].get(id)?.keys() ?? []) {
-        sendFrame(socket, (frame ??= JSON.stringify(event)));
-      }
+      if (this.has(audience, id)) this.sendJson(audience, id, (frame ??= JSON.stringify(event)));
     }
+  }
+
+  /** For an event that is already serialized. */
+  sendJson(audience: Audience, id: string, frame: string): void {
+    for (const socket of this.open[audience].get(id)?.keys() ?? []) sendFrame(socket, frame);
   }
 
   broadcast(audience: Audience, event: ServerEvent): void {

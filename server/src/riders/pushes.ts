@@ -43,7 +43,7 @@ export function pushToRiders(tx: Sql, pushes: RiderPush[]): Promise<void> {
 
 export function registerRiderPushes({ jobs, db, gateways }: App): void {
   const preferencesOf = batchedLookup('id', (riderIds) =>
-    db.rows<Preferences & { id: string }>(
+    db.hot.rows<Preferences & { id: string }>(
       `SELECT id, notify_offers, notify_support, notify_earnings
          FROM riders JOIN sessions ON account_id = id WHERE id = ANY ($1)`,
       [riderIds],

@@ -9,7 +9,7 @@ import { readRider, readRiders } from './queries';
 const config = { access: 'rider' } as const;
 
 export function registerRiderRoutes(app: App): void {
-  const findRider = batchedLookup('id', (riderIds) => readRiders(app.db, riderIds));
+  const findRider = batchedLookup('id', (riderIds) => readRiders(app.db.hot, riderIds));
 
   app.get(
     '/me',

@@ -8,14 +8,17 @@ import type { EngineSupervisor } from './supervisor';
 
 /** Routing, as the rest of the server sees it. */
 export interface Directions extends Pick<EngineSupervisor, 'status' | 'ready' | 'ask'> {
-  /** One per active order, from the rider's last position. By straight line when routing is not up. */
-  arrivalsOf: (riderId: string) => Promise<Arrival[]>;
+  /**
+   * One per active order, from the rider's last position. By straight line when routing is not up.
+   * `meanwhile` gets those of the old route when a new one is slow in coming.
+   */
+  arrivalsOf: (riderId: string, meanwhile?: (old: Arrival[]) => void) => Promise<Arrival[]>;
   stopPlanOf: (riderId: string, from?: Point) => Promise<StopPlan>;
 }
 
 export function createDirections({ db, log }: App, engine: EngineSupervisor): Directions {
   const tracker = new JourneyTracker(db, engine, log);
-  const offersOf = createOfferFinder(db);
+  const offersOf = createOfferFinder(db.hot);
 
   async function stopPlanOf(riderId: string, given?: Point): Promise<StopPlan> {
     const rider = await tracker.find(riderId);
@@ -43,10 +46,14 @@ export function createDirections({ db, log }: App, engine: EngineSupervisor): Di
     ready: () => engine.ready(),
     ask: (task, input) => engine.ask(task, input),
     stopPlanOf,
-    async arrivalsOf(riderId) {
+    async arrivalsOf(riderId, meanwhile) {
       const rider = await tracker.find(riderId);
       const position = rider?.situation.position;
-      return position ? arrivalsOf(await tracker.itineraryFrom(rider, position), Date.now()) : [];
+      if (!position) return [];
+      const itinerary = await tracker.itineraryFrom(rider, position, (old) =>
+        meanwhile?.(arrivalsOf(old, Date.now())),
+      );
+      return arrivalsOf(itinerary, Date.now());
     },
   };
 }

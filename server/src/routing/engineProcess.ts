@@ -80,6 +80,10 @@ export class EngineProcess {
     return this.child.pid;
   }
 
+  get waitingCalls(): number {
+    return this.calls.size;
+  }
+
   ask<Name extends Task>(task: Name, input: InputOf<Name>): Promise<OutputOf<Name>> {
     const { room, patienceMs } = LIMITS[task];
     if (this.calls.size >= room) return Promise.reject(routingUnavailable('busy'));

@@ -1,9 +1,8 @@
-import { batched } from '../database';
 import type { App } from '../http';
 import { createDirections, type Directions } from './directions';
-import { outdateJourneys } from './journeys/rows';
 import { registerRoutingRoutes } from './routes';
 import { EngineSupervisor } from './supervisor';
+import { createTrafficNews } from './trafficNews';
 
 export type { Arrival } from './journeys/arrivals';
 
@@ -14,15 +13,8 @@ declare module 'fastify' {
 }
 
 export function registerRouting(app: App): void {
-  // Each server tells its own riders, once its own engine knows what they will then ask about.
-  const tellRiders = batched(async (changes: number[][]) => {
-    for (const riderId of await outdateJourneys(app.db, changes.flat())) {
-      app.sockets.send('rider', riderId, { type: 'changed', resource: 'route' });
-    }
-  });
-  const engine = new EngineSupervisor(app, (roadMarks) => {
-    tellRiders(roadMarks).catch((err) => app.log.warn({ err }, 'riders were not told of traffic'));
-  });
+  const tellRiders = createTrafficNews(app, (): number => engine.waitingCalls);
+  const engine = new EngineSupervisor(app, tellRiders);
   app.addHook('onReady', async () => engine.start());
   app.addHook('onClose', () => engine.stop());
 

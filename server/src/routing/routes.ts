@@ -95,7 +95,7 @@ export function registerRoutingRoutes(app: App): void {
       const chosen = { riderId, orderId: request.params.id, polyline, line: readLine(polyline) };
       await writeOnce(request, (tx) => chooseRoute(tx, chosen).then(() => DONE));
       // The ETA that goes with the position has changed.
-      app.bus.publish('position', riderId);
+      app.bus.publish('position', [riderId]);
       return DONE;
     },
   );

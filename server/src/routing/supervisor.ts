@@ -56,6 +56,10 @@ export class EngineSupervisor {
     await Promise.all([this.keeper?.stop(), ...running.map((engine) => engine.ended)]);
   }
 
+  get waitingCalls(): number {
+    return this.serving?.waitingCalls ?? 0;
+  }
+
   status(): RoutingStatus {
     if (!this.keeper) return 'no_map';
     if (this.serving) return 'up';

@@ -30,7 +30,7 @@ export const GATEWAY_URLS = [
 /** What the admin commands need. */
 const storageSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
-  DATABASE_POOL_SIZE: wholeNumber(2, 200).default(10),
+  DATABASE_POOL_SIZE: wholeNumber(2, 200).default(12),
   DATA_DIR: path.prefault('.data'),
   MAP_FILE: path.optional(),
 });

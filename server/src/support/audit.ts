@@ -1,6 +1,6 @@
 import type { AgentActionKind, AuditEntry } from '@pannier/domain';
 
-import type { Sql } from '../database';
+import type { Sql, Transaction } from '../database';
 import type { HeldTicket } from './tickets';
 
 const MAX_TRAIL_LENGTH = 500;
@@ -13,7 +13,7 @@ interface AuditedAction {
 }
 
 export async function recordAction(
-  tx: Sql,
+  tx: Transaction,
   ticket: HeldTicket,
   agentId: string,
   { kind, orderId, amount, reason }: AuditedAction,

@@ -1,14 +1,18 @@
 import { CATEGORY_LABELS, type NewMessage, type NewTicket } from '@pannier/domain';
 
 import type { Session } from '../auth';
-import type { Sql } from '../database';
+import type { Sql, Transaction } from '../database';
 import { notFound } from '../http';
 import { onceAccepted } from '../orders';
 import { acknowledgeAlert, raiseAlert } from './emergencies/alerts';
 import { addMessage, checkMayRead, holdTicket, openTicket, type StoredMessage } from './tickets';
 
 /** Gives the new ticket's id. One about an emergency sounds in the console like any alert. */
-export async function startThread(tx: Sql, riderId: string, asked: NewTicket): Promise<string> {
+export async function startThread(
+  tx: Transaction,
+  riderId: string,
+  asked: NewTicket,
+): Promise<string> {
   const { category, orderId, text } = asked;
   if (orderId && !(await onceAccepted(tx, riderId, orderId))) throw notFound('order');
   const ticket =
@@ -21,7 +25,7 @@ export async function startThread(tx: Sql, riderId: string, asked: NewTicket): P
 
 /** A message from the socket or from HTTP. An agent who answers an alert has acknowledged it. */
 export async function writeInThread(
-  tx: Sql,
+  tx: Transaction,
   writer: Session,
   ticketId: string,
   { clientId, text }: NewMessage,

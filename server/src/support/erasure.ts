@@ -1,7 +1,7 @@
-import type { Sql } from '../database';
+import type { Transaction } from '../database';
 
 /** Removes all that a rider and support said to each other. Tickets about a payout stay. */
-export async function eraseSupportHistory(tx: Sql, riderId: string): Promise<void> {
+export async function eraseSupportHistory(tx: Transaction, riderId: string): Promise<void> {
   await tx.run('DELETE FROM support_tickets WHERE rider_id = $1 AND payout_id IS NULL', [riderId]);
   // Their first message is the server's own, and holds only an amount.
   await tx.run(

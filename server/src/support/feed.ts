@@ -5,7 +5,7 @@ import { markRead, writeInThread } from './chat';
 import { MESSAGE_COLUMNS, readTickets } from './tickets';
 
 async function sendTickets({ db, sockets }: App, ticketIds: string[]): Promise<void> {
-  for (const ticket of await readTickets(db, 'WHERE id = ANY ($1)', [ticketIds])) {
+  for (const ticket of await readTickets(db.hot, 'WHERE id = ANY ($1)', [ticketIds])) {
     sockets.broadcast('agent', { type: 'ticket_update', ticket });
     const riderView = ticketSchema.parse(ticket);
     sockets.send('rider', ticket.riderId, { type: 'ticket_update', ticket: riderView });
@@ -13,7 +13,7 @@ async function sendTickets({ db, sockets }: App, ticketIds: string[]): Promise<v
 }
 
 async function sendMessages({ db, sockets }: App, noticeIds: string[]): Promise<void> {
-  const rows = await db.rows<Message & { riderId: string }>(
+  const rows = await db.hot.rows<Message & { riderId: string }>(
     `SELECT ${MESSAGE_COLUMNS}, rider_id
        FROM support_messages JOIN support_tickets ticket ON ticket.id = ticket_id
       WHERE notice_id = ANY ($1) ORDER BY support_messages.id`,

@@ -7,7 +7,7 @@ import {
   MINUTE_MS,
 } from '@pannier/domain';
 
-import type { Sql } from '../database';
+import type { Transaction } from '../database';
 import { ApiError, notFound } from '../http';
 import { belongsTo, holdOrder, type OrderRow, refusal, whyEnded } from '../orders';
 import { startCustomerWait } from '../tracking';
@@ -33,7 +33,11 @@ function describeIssue({ kind, note, missingItems }: IssueReport, order: OrderRo
 }
 
 /** Reporting it again neither restarts the wait nor tells the customer twice. */
-async function waitForCustomer(tx: Sql, ticket: HeldTicket, order: OrderRow): Promise<void> {
+async function waitForCustomer(
+  tx: Transaction,
+  ticket: HeldTicket,
+  order: OrderRow,
+): Promise<void> {
   if (order.state !== 'near_customer') {
     throw new ApiError(409, 'not_at_customer', 'Tap "Arrived at customer" first.');
   }
@@ -45,7 +49,7 @@ async function waitForCustomer(tx: Sql, ticket: HeldTicket, order: OrderRow): Pr
 
 /** Gives the id of the ticket that holds all of this order's reports of that kind. */
 export async function reportIssue(
-  tx: Sql,
+  tx: Transaction,
   riderId: string,
   orderId: string,
   report: IssueReport,

@@ -25,7 +25,7 @@ async function noticeIfDueSoon(
 
 /** Records `approaching` for these riders' orders that are three minutes from their door. */
 export async function judgeApproaches(app: App, riderIds: string[]): Promise<void> {
-  const untold = await app.db.rows<{ id: string; riderId: string }>(
+  const untold = await app.db.hot.rows<{ id: string; riderId: string }>(
     `SELECT id, rider_id FROM orders JOIN rider_positions USING (rider_id)
       WHERE rider_id = ANY ($1) AND ended_at IS NULL AND state = 'picked_up'
         AND at > now() - $2 * interval '1 second'

@@ -20,6 +20,7 @@ const NO_PROGRESS = {
   etaAt: null,
   etaRange: null,
   stopsFirst: false,
+  roadId: null,
 };
 
 function placesOf(row: WhereaboutsRow): NonNullable<Tracking['places']> {
@@ -49,12 +50,13 @@ export function progressView(row: WhereaboutsRow, arrivals: Arrival[]): Tracking
     etaAt: arrival.etaAt,
     etaRange: { earliestAt: arrival.earliestAt, latestAt: arrival.latestAt },
     stopsFirst: isOnBoard(row.state) ? !arrival.isNext : arrival.afterAnotherCustomer,
+    roadId: position && (arrival.roadAhead?.id ?? null),
   };
 }
 
 export function roadView(row: WhereaboutsRow, arrivals: Arrival[]): RoadAhead {
   const { position } = progressView(row, arrivals);
-  const points = arrivals.find(({ orderId }) => orderId === row.id)?.pathAhead?.() ?? [];
+  const points = arrivals.find(({ orderId }) => orderId === row.id)?.roadAhead?.points() ?? [];
   // A road that starts anywhere else could start at the previous customer's door.
   const startsAtRider = position && points[0] && distanceM(points[0], position) <= OFF_ROUTE_M;
   return { points: startsAtRider ? points : [] };

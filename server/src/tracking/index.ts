@@ -2,6 +2,7 @@ import type { App } from '../http';
 import { watchApproaches } from './approach';
 import { registerCalls } from './calls';
 import { registerCustomerFeed } from './feed';
+import { createLookups } from './lookups';
 import { registerNotices } from './notices';
 import { registerTrackingRoutes } from './routes';
 
@@ -9,8 +10,9 @@ export { followLink, linkParamsSchema } from './links';
 export { startCustomerWait } from './notices';
 
 export function registerTracking(app: App): void {
-  registerTrackingRoutes(app);
-  registerCustomerFeed(app);
+  const lookups = createLookups(app.db);
+  registerTrackingRoutes(app, lookups);
+  registerCustomerFeed(app, lookups);
   registerNotices(app);
   watchApproaches(app);
   registerCalls(app);

@@ -5,7 +5,7 @@ import {
   wordNotice,
 } from '@pannier/domain';
 
-import type { Sql } from '../database';
+import { batched, type Sql, type Transaction, UNHURRIED } from '../database';
 import type { App } from '../http';
 import { toE164 } from '../phoneNumbers';
 import { LINK_WORKS } from './links';
@@ -34,7 +34,11 @@ type Channel = (
 ) => Promise<void> | undefined;
 
 /** Tells the customer that their rider cannot reach them, and waits at the door until `endsAt`. */
-export async function startCustomerWait(tx: Sql, orderId: string, endsAt: string): Promise<void> {
+export async function startCustomerWait(
+  tx: Transaction,
+  orderId: string,
+  endsAt: string,
+): Promise<void> {
   await tx.run(
     `INSERT INTO customer_notices (order_id, kind, wait_ends_at) VALUES ($1, 'rider_waiting', $2)
      ON CONFLICT DO NOTHING`,
@@ -42,29 +46,50 @@ export async function startCustomerWait(tx: Sql, orderId: string, endsAt: string
   );
 }
 
+const NAMED_NOTICES = `
+  json_to_recordset($1) AS named ("orderId" uuid, kind text)
+  JOIN customer_notices notice ON (notice.order_id, notice.kind) = ("orderId", named.kind)`;
+
+function readUnsent(sql: Sql, sentColumn: string, notices: NoticeKey[]): Promise<NoticeRow[]> {
+  return sql.rows(
+    `SELECT order_id, notice.kind, customer_id, customer_phone, country, tracking_token, store_name,
+            ${RIDER_FIRST_NAME} AS rider_name, wait_ends_at,
+            to_char(wait_ends_at AT TIME ZONE timezone, 'HH24:MI') AS wait_ends_clock
+       FROM ${NAMED_NOTICES} JOIN orders ON orders.id = order_id
+       JOIN riders ON riders.id = rider_id JOIN zones ON zones.id = orders.zone_id
+      WHERE ${sentColumn} IS NULL AND ${LINK_WORKS}`,
+    [JSON.stringify(notices)],
+  );
+}
+
+/** Both channels mark the same rows, so they lock them in one sequence. */
+function markSent(sql: Sql, sentColumn: string, notices: NoticeKey[]): Promise<number> {
+  return sql.run(
+    `UPDATE customer_notices SET ${sentColumn} = now()
+      WHERE (order_id, kind) IN (
+        SELECT order_id, notice.kind FROM ${NAMED_NOTICES} ORDER BY 1, 2 FOR NO KEY UPDATE OF notice
+      )`,
+    [JSON.stringify(notices)],
+  );
+}
+
 function serveChannel(app: App, name: string, sentColumn: string, send: Channel): void {
   const { db, jobs, settings } = app;
+  const read = batched((notices: NoticeKey[]) => readUnsent(db.hot, sentColumn, notices));
+  const mark = batched((notices: NoticeKey[]) => markSent(db.hot, sentColumn, notices), UNHURRIED);
   jobs.handle<NoticeKey>(
     `notice.${name}`,
-    async ({ key, payload: { orderId, kind } }) => {
-      const row = await db.first<NoticeRow>(
-        `SELECT order_id, kind, customer_id, customer_phone, country, tracking_token, store_name,
-                ${RIDER_FIRST_NAME} AS rider_name, wait_ends_at,
-                to_char(wait_ends_at AT TIME ZONE timezone, 'HH24:MI') AS wait_ends_clock
-           FROM customer_notices JOIN orders ON orders.id = order_id
-           JOIN riders ON riders.id = rider_id JOIN zones ON zones.id = orders.zone_id
-          WHERE order_id = $1 AND kind = $2 AND ${sentColumn} IS NULL AND ${LINK_WORKS}`,
-        [orderId, kind],
+    async ({ key, payload }) => {
+      const { orderId, kind } = payload;
+      const row = (await read(payload)).find(
+        (each) => each.orderId === orderId && each.kind === kind,
       );
       if (!row) return;
       const url = `${settings.PUBLIC_URL}/t/${row.trackingToken}`;
       const sending = send(`${name}_${key}`, { ...row, ...wordNotice(kind, row), url });
       if (!sending) return;
       await sending;
-      await db.run(
-        `UPDATE customer_notices SET ${sentColumn} = now() WHERE order_id = $1 AND kind = $2`,
-        [orderId, kind],
-      );
+      await mark(payload);
     },
     SENDS_AT_ONCE,
   );

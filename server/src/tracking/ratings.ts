@@ -1,11 +1,11 @@
 import type { Rating } from '@pannier/domain';
 
-import type { Sql } from '../database';
+import type { Transaction } from '../database';
 import { ApiError } from '../http';
 import { holdOrder } from '../orders';
 import { followLink } from './links';
 
-export async function rateDelivery(tx: Sql, token: string, rating: Rating): Promise<void> {
+export async function rateDelivery(tx: Transaction, token: string, rating: Rating): Promise<void> {
   const order = await holdOrder(tx, (await followLink(tx, token)).id);
   // An erasure may have got to the order first, and must leave no feedback behind.
   await followLink(tx, token);

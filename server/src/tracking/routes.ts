@@ -1,26 +1,23 @@
 import { DONE, doneSchema, ratingSchema, roadAheadSchema, trackingSchema } from '@pannier/domain';
 
-import { batchedLookup } from '../database';
 import { type App, notFound, writeOnce } from '../http';
 import type { Arrival } from '../routing';
 import { customerView, roadView } from './customerView';
-import { createLinkFinder, followLink, linkParamsSchema as params, orderBehind } from './links';
+import { followLink, linkParamsSchema as params, orderBehind } from './links';
+import type { TrackingLookups } from './lookups';
 import { rateDelivery } from './ratings';
-import { readTrackingRows, readWhereabouts } from './rows';
 
 const config = { access: 'public' } as const;
 
-export function registerTrackingRoutes(app: App): void {
+export function registerTrackingRoutes(app: App, lookups: TrackingLookups): void {
   const { db, directions } = app;
-  const findLink = createLinkFinder(db);
-  const trackingOf = batchedLookup('id', (ids) => readTrackingRows(db, ids));
-  const whereaboutsOf = batchedLookup('id', (ids) => readWhereabouts(db, ids));
+  const { linkOf, trackingOf, whereaboutsOf } = lookups;
 
   async function lookAt<Row>(
     token: string,
     rowOf: (orderId: string) => Promise<Row | undefined>,
   ): Promise<[Row, Arrival[]]> {
-    const { id, carrierId } = orderBehind(await findLink(token));
+    const { id, carrierId } = orderBehind(await linkOf(token));
     const arrivals = carrierId ? await directions.arrivalsOf(carrierId) : [];
     const row = await rowOf(id);
     if (!row) throw notFound('order');

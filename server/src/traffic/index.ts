@@ -1,13 +1,19 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { ApiError, type App } from '../http';
 import { sweepTraffic } from './live/reports';
 
 const WATCH_INTERVAL_S = 15;
 const LEARNING_AT_ONCE = 1;
+// Keeps the slot, or every waiting ride would be claimed and refused in turn.
+const REST_AFTER_REFUSAL_MS = 500;
 
 /** An engine that is busy or restarting is no failure of the job's. */
-function tryLater(error: unknown): { againInS: number } | undefined {
+async function tryLater(error: unknown): Promise<{ againInS: number } | undefined> {
   if (!(error instanceof ApiError)) throw error;
-  return error.code === 'no_map' ? undefined : { againInS: WATCH_INTERVAL_S };
+  if (error.code === 'no_map') return undefined;
+  await sleep(REST_AFTER_REFUSAL_MS);
+  return { againInS: WATCH_INTERVAL_S };
 }
 
 export function registerTraffic({ jobs, db, directions }: App): void {

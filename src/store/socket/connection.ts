@@ -2,6 +2,8 @@ import {
   type ClientEvent,
   CLOSE_NOT_ALLOWED,
   HEARTBEAT_SILENCE_LIMIT_S,
+  RIDER_HEARTBEAT_S,
+  RIDER_LONGEST_QUIET_S,
   type RiderEvent,
   riderEventSchema,
   SECOND_MS,
@@ -19,8 +21,7 @@ import type { AppStore } from '../store';
 import { every, stopAll, watch } from '../watch';
 import { onSocketEvent, tellListeners } from './events';
 
-// Slower than a web page's, since a rider pays for it all shift.
-const HEARTBEAT_MS = 15 * SECOND_MS;
+const HEARTBEAT_MS = RIDER_HEARTBEAT_S * SECOND_MS;
 const SILENCE_LIMIT_MS = HEARTBEAT_SILENCE_LIMIT_S * SECOND_MS;
 
 onSocketEvent('ready', () => connectionChanged({ live: true, reachable: true }));
@@ -56,10 +57,15 @@ interface Connection {
 
 function connect({ dispatch }: AppStore, services: PhoneServices, session: Session): Connection {
   const socket = openSocket(services);
-  const send = (event: ClientEvent): boolean =>
-    socket.readyState === socket.OPEN && socket.send(JSON.stringify(event));
   let unanswered: ReturnType<typeof setTimeout> | undefined;
   let heardAtMs = 0;
+  let spokeAtMs = 0;
+  let stopBeating = every(HEARTBEAT_MS, beat);
+
+  function send(event: ClientEvent): boolean {
+    spokeAtMs = services.clock.nowMs();
+    return socket.readyState === socket.OPEN && socket.send(JSON.stringify(event));
+  }
 
   // Only a ping that was really sent can go unanswered. In the background Android runs overdue
   // timers together, and a limit on silence alone would end a healthy socket each time.
@@ -71,6 +77,12 @@ function connect({ dispatch }: AppStore, services: PhoneServices, session: Sessi
     clearTimeout(unanswered);
     unanswered = undefined;
   }
+  function putOffBeat(): void {
+    if (Math.abs(heardAtMs - spokeAtMs) > RIDER_LONGEST_QUIET_S * SECOND_MS) return;
+    if (socket.readyState !== socket.OPEN) return;
+    stopBeating();
+    stopBeating = every(HEARTBEAT_MS, beat);
+  }
 
   session.sendOnSocket = send;
   socket.onopen = () => {
@@ -79,6 +91,7 @@ function connect({ dispatch }: AppStore, services: PhoneServices, session: Sessi
   socket.onmessage = ({ data }) => {
     heardAtMs = services.clock.nowMs();
     stopWaiting();
+    putOffBeat();
     const event = readEvent(data);
     if (event) dispatch(tellListeners(event));
   };
@@ -90,7 +103,11 @@ function connect({ dispatch }: AppStore, services: PhoneServices, session: Sessi
 
   return {
     isSilent: () => services.clock.nowMs() - heardAtMs > SILENCE_LIMIT_MS,
-    close: stopAll(every(HEARTBEAT_MS, beat), stopWaiting, () => socket.close()),
+    close: stopAll(
+      () => stopBeating(),
+      stopWaiting,
+      () => socket.close(),
+    ),
   };
 }
 

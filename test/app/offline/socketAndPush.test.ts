@@ -22,6 +22,18 @@ describe('the socket', () => {
     expect(server.socket.attempts).toHaveLength(1);
   });
 
+  test('that brings news needs few pings, yet speaks before the server would end it', async () => {
+    const { server } = await startHeadless();
+    const pings = () => server.socket.sent.filter(({ type }) => type === 'ping').length;
+    for (let minute = 1; minute <= 3; minute += 1) {
+      for (let news = 0; news < 6; news += 1) {
+        server.socket.emit({ type: 'changed', resource: 'history' });
+        await pass(10_000);
+      }
+      expect(pings()).toBe(minute);
+    }
+  });
+
   test('that goes silent is noticed within 30 s, and the list is polled every 15 s', async () => {
     const { server, phone } = await startHeadless();
     server.socket.state = 'silent';

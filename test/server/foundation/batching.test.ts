@@ -15,12 +15,15 @@ test('look-ups that arrive together are read once, and each gets only its own ro
 
 test('calls that waited long behind a failure fail with it, and newer ones still run', async () => {
   let fresh;
-  const send = batched(async ([name]) => {
-    if (name !== 'failing') return name;
-    vi.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
-    fresh = send('fresh');
-    throw new Error('no database');
-  }, 1);
+  const send = batched(
+    async ([name]) => {
+      if (name !== 'failing') return name;
+      vi.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+      fresh = send('fresh');
+      throw new Error('no database');
+    },
+    { maxSize: 1 },
+  );
   const outcomes = await Promise.allSettled([send('failing'), send('stale')]);
   expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'rejected']);
   expect(await fresh).toBe('fresh');

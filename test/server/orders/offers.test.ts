@@ -45,6 +45,20 @@ describe('who is offered an order', () => {
     for (const rider of others) expect(await idsListed(rider)).not.toContain(id);
   });
 
+  test('each socket gets an open offer as its rider would fetch it, whatever its texts hold', async () => {
+    const riders = [await world.rider(), await world.rider()];
+    await riders[0].post('/pings', { pings: [{ ...DOOR, at: now() }] });
+    const phones = await Promise.all(
+      riders.map(({ token }) => openSocket(world.server, { token })),
+    );
+    await world.order({ store_name: '"distanceToStoreM":null $& \\' });
+    for (const [nth, phone] of phones.entries()) {
+      const [order] = await listed(riders[nth]);
+      expect(order.distanceToStoreM).toBe([Math.round(distanceM(DOOR, STORE)), null][nth]);
+      await expect.poll(() => phone.received('offer')).toEqual([{ type: 'offer', order }]);
+    }
+  });
+
   test('a named offer goes only to its rider', async () => {
     const [named, other] = [await world.rider(), await world.rider()];
     const { id } = await world.order({ rider_id: named.id });

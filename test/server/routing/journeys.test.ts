@@ -1,7 +1,8 @@
 import { formatPoint } from '@pannier/domain';
-import { afterAll, afterEach, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { clearTraffic, closeRoad, jamRoad } from '../../../dev/traffic';
+import { EngineSupervisor } from '../../../server/src/routing/supervisor';
 import { DOOR, inMinutes, now, openSocket, STORE } from '../harness';
 import { at, AVENUE, createTownWorld, endsAt, firstRoute, lineOf, routePath } from './town';
 
@@ -60,6 +61,31 @@ describe("an order's ETA", () => {
     expect(await etaOf(rider)).toBe((await firstRoute(rider, AVENUE.middle, DOOR)).durationS);
   });
 
+  test('lets the marker move while a new route is slow in coming, and then names the new road', async () => {
+    const { rider, order, routes } = await onTheWay();
+    const page = await openSocket(world.server, { trackingToken: order.trackingToken });
+    const { roadId } = (await world.stranger.get(`/tracking/${order.trackingToken}`)).body;
+    const latest = () => page.received('position').at(-1);
+    const { lat, lng } = lineOf(routes[0]).at(400);
+    await moveTo(rider, { lat, lng });
+    await expect.poll(latest).toMatchObject({ position: { lat, lng }, roadId });
+
+    const { ask } = EngineSupervisor.prototype;
+    let answer;
+    const stalled = new Promise((resolve) => (answer = resolve));
+    const engine = vi.spyOn(EngineSupervisor.prototype, 'ask').mockImplementation(async function (
+      ...call
+    ) {
+      await stalled;
+      return ask.apply(this, call);
+    });
+    onTestFinished(() => engine.mockRestore());
+    await moveTo(rider, AVENUE.middle);
+    await expect.poll(latest).toMatchObject({ position: AVENUE.middle, roadId });
+    answer();
+    await expect.poll(() => latest().roadId).not.toBeOneOf([roadId, null]);
+  });
+
   test('is that of the route the rider chose, on every server', async () => {
     const { rider, order, routes } = await onTheWay();
     await etaOf(rider);
@@ -94,6 +120,23 @@ describe("an order's ETA", () => {
     await expect.poll(() => toldOfRoute(sockets[0])).toBe(true);
     expect(await etaOf(eastward.rider)).toBeGreaterThan(before + 200);
     expect(toldOfRoute(sockets[1])).toBe(false);
+  });
+
+  test('is news to its riders only once the engine has room for their questions', async () => {
+    const { rider } = await onTheWay(at(6, -5.5), at(6, 0.5));
+    const before = await etaOf(rider);
+    const phone = await openSocket(world.server, { token: rider.token });
+    const load = vi.spyOn(EngineSupervisor.prototype, 'waitingCalls', 'get').mockReturnValue(40);
+    onTestFinished(() => load.mockRestore());
+    await closeRoad(world.db, at(6, -2.5));
+    await expect.poll(() => etaOf(rider)).toBeGreaterThan(before + 60);
+    await expect.poll(() => load.mock.calls.length).toBeGreaterThan(1);
+    const told = () => phone.received('changed').filter(({ resource }) => resource === 'route');
+    expect(told()).toEqual([]);
+    load.mockRestore();
+    await expect.poll(told).not.toEqual([]);
+    await clearTraffic(world.db);
+    await expect.poll(() => etaOf(rider)).toBe(before);
   });
 
   test('goes by the way round once the chosen route is closed', async () => {

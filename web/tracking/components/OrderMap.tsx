@@ -16,7 +16,7 @@ export interface OrderMapProps {
 export function OrderMap({ tracking, places: { store, door } }: OrderMapProps): ReactElement {
   const [following, setFollowing] = useState(true);
   const { position, heading } = tracking;
-  const lines = useRoadAhead(position);
+  const lines = useRoadAhead(tracking);
 
   const markers: MapMarker[] = [
     { id: 'door', kind: 'customer', position: door, label: 'Your door' },

@@ -14,7 +14,7 @@ export interface Arrival {
   /** The rider's next stop is another customer's door. */
   afterAnotherCustomer: boolean;
   /** The road from the rider to this door, when it is next and there is a route. */
-  pathAhead?: Itinerary['pathAhead'];
+  roadAhead?: Itinerary['roadAhead'];
 }
 
 export function instantIn(seconds: number, nowMs: number): string {
@@ -43,7 +43,7 @@ export function arrivalsOf(itinerary: Itinerary, nowMs: number): Arrival[] {
       latestAt: instantIn(arrivalS + lateByS, nowMs),
       isNext: index === 0,
       afterAnotherCustomer: index > 0 && itinerary.stops[0]?.kind === 'dropoff',
-      pathAhead: index === 0 ? itinerary.pathAhead : undefined,
+      roadAhead: index === 0 ? itinerary.roadAhead : undefined,
     };
   });
 }

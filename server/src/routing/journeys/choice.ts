@@ -1,6 +1,6 @@
 import { distanceM, isActive, type RouteLine, stopsOf } from '@pannier/domain';
 
-import type { Sql } from '../../database';
+import type { Transaction } from '../../database';
 import { ApiError, notFound } from '../../http';
 import { belongsTo, holdOrder, refusal } from '../../orders';
 import { roadMarks } from '../../traffic/grid';
@@ -15,9 +15,15 @@ export interface ChosenRoute {
   line: RouteLine;
 }
 
-export async function chooseRoute(tx: Sql, chosen: ChosenRoute): Promise<void> {
+export async function chooseRoute(tx: Transaction, chosen: ChosenRoute): Promise<void> {
   const { riderId, orderId, polyline, line } = chosen;
-  const order = await holdOrder(tx, orderId);
+  const [order, active] = await Promise.all([
+    holdOrder(tx, orderId),
+    tx.rows<{ id: string }>(
+      `SELECT id FROM orders WHERE rider_id = $1 AND ended_at IS NULL AND state <> 'offered'`,
+      [riderId],
+    ),
+  ]);
   if (!belongsTo(riderId, order)) throw notFound('order');
   if (!isActive(order.state)) throw refusal('order_ended');
 
@@ -28,10 +34,6 @@ export async function chooseRoute(tx: Sql, chosen: ChosenRoute): Promise<void> {
     throw new ApiError(422, 'wrong_route', "This route does not lead to the order's next stop.");
   }
 
-  const active = await tx.rows<{ id: string }>(
-    `SELECT id FROM orders WHERE rider_id = $1 AND ended_at IS NULL AND state <> 'offered'`,
-    [riderId],
-  );
   const choice = {
     format: JOURNEY_FORMAT,
     orderId,

@@ -30,7 +30,7 @@ export interface Itinerary {
   stops: Stop[];
   legs: Leg[];
   /** The road from the rider to the first stop, where there is a route. */
-  pathAhead?: () => Point[];
+  roadAhead?: { id: string | null; points: () => Point[] };
 }
 
 function timeLeft(course: Course, line: RouteLine, alongM: number): Leg {
@@ -54,12 +54,18 @@ export class Journey {
   readonly choice: StoredChoice | undefined;
   private readonly plan: StoredPlan | undefined;
   private alongM = 0;
+  private lastOnRoute: MovingPoint | undefined;
 
   constructor(stored: Pick<Situation, 'revision' | 'outdated' | 'plan' | 'choice'>) {
     this.revision = stored.revision;
     this.outdated = stored.outdated ?? true;
     this.plan = stored.plan?.format === JOURNEY_FORMAT ? stored.plan : undefined;
     this.choice = stored.choice?.format === JOURNEY_FORMAT ? stored.choice : undefined;
+  }
+
+  /** What was left of the journey when the rider was last seen on its route. */
+  lastKnown(situation: Situation): Itinerary | undefined {
+    return this.plan && this.follow(situation, this.lastOnRoute ?? this.plan.from);
   }
 
   /** Nothing when the plan was for other stops, or the rider has left its route. */
@@ -84,7 +90,9 @@ export class Journey {
     const { alongM, onRoute } = followRoute(line, position, this.alongM);
     // A rider who is still indoors, far from where the route starts, has not left it.
     if (!onRoute && movedM > OFF_ROUTE_M) return undefined;
+    this.lastOnRoute = position;
     const doneM = (this.alongM = onRoute ? alongM : 0);
-    return { ...startingWith(timeLeft(course, line, doneM)), pathAhead: () => line.slice(doneM) };
+    const roadAhead = { id: this.revision, points: () => line.slice(doneM) };
+    return { ...startingWith(timeLeft(course, line, doneM)), roadAhead };
   }
 }

@@ -1,6 +1,6 @@
 import { bestSchedule, MINUTE_MS, type MovingPoint, type Stop } from '@pannier/domain';
 
-import { batched, type Sql } from '../../database';
+import { batched, type Database } from '../../database';
 import { ApiError } from '../../http';
 import type { Logger } from '../../logging';
 import type { PlanRequest } from '../engine/planning';
@@ -11,6 +11,7 @@ import { planRequestFor } from './planRequest';
 import { readSituations, savePlan, type Situation } from './rows';
 
 const FORGET_AFTER_MS = MINUTE_MS;
+const SLOW_PLAN_MS = 40;
 
 export interface BusyRider {
   situation: Situation;
@@ -35,7 +36,7 @@ export class JourneyTracker {
   private readonly readTogether = batched((riderIds: string[]) => this.read(riderIds));
 
   constructor(
-    private readonly sql: Sql,
+    private readonly db: Database,
     private readonly engine: EngineSupervisor,
     private readonly log: Logger,
   ) {}
@@ -45,11 +46,28 @@ export class JourneyTracker {
     return (await this.readTogether(riderId)).get(riderId);
   }
 
-  async itineraryFrom(rider: BusyRider, position: MovingPoint): Promise<Itinerary> {
+  /** `meanwhile` gets the old itinerary when a new one is slow in coming. */
+  async itineraryFrom(
+    rider: BusyRider,
+    position: MovingPoint,
+    meanwhile?: (old: Itinerary) => void,
+  ): Promise<Itinerary> {
     const { situation, journey } = rider;
     const followed = journey.follow(situation, position);
     if (followed && !journey.outdated) return followed;
 
+    // With two orders, the new plan may put the other customer first.
+    const old = situation.orders.length === 1 && (followed ?? journey.lastKnown(situation));
+    const timer = old && meanwhile ? setTimeout(meanwhile, SLOW_PLAN_MS, old) : undefined;
+    return this.planAnew(rider, position, followed).finally(() => clearTimeout(timer));
+  }
+
+  private async planAnew(
+    rider: BusyRider,
+    position: MovingPoint,
+    followed: Itinerary | undefined,
+  ): Promise<Itinerary> {
+    const { situation, journey } = rider;
     const underWay = this.planning.get(situation.riderId);
     const shared = underWay && (await underWay)?.follow(situation, position);
     if (shared) return shared;
@@ -68,7 +86,7 @@ export class JourneyTracker {
       const { roadMarks, ...found } = await this.engine.ask('planJourney', request);
       const { vehicle, from } = request;
       const plan = { ...found, format: JOURNEY_FORMAT, vehicle, from };
-      const revision = (await savePlan(this.sql, rider.situation, plan, roadMarks)) ?? null;
+      const revision = (await savePlan(this.db, rider.situation, plan, roadMarks)) ?? null;
       const choice = rider.journey.choice ?? null;
       const journey = new Journey({ revision, plan, choice, outdated: false });
       if (revision) this.recent.set(rider.situation.riderId, journey);
@@ -86,7 +104,7 @@ export class JourneyTracker {
     }
     const held = new Map(riderIds.map((id) => [id, this.recent.get(id) ?? this.older.get(id)]));
     const riders = new Map<string, BusyRider>();
-    for (const situation of await readSituations(this.sql, held)) {
+    for (const situation of await readSituations(this.db.hot, held)) {
       const copy = held.get(situation.riderId);
       const journey = copy?.revision === situation.revision ? copy : new Journey(situation);
       this.recent.set(situation.riderId, journey);

@@ -1,6 +1,6 @@
 import { type OrderState, STATE_LABELS, type TicketCategory } from '@pannier/domain';
 
-import type { Sql } from '../../database';
+import type { Transaction } from '../../database';
 import { addMessage, openTicket } from '../tickets';
 
 interface Settlement {
@@ -14,7 +14,10 @@ interface Settlement {
 }
 
 /** All that went wrong with one order lands in one ticket, so that its pay is settled once. */
-async function askToSettle(tx: Sql, { clientId, news, ...about }: Settlement): Promise<void> {
+async function askToSettle(
+  tx: Transaction,
+  { clientId, news, ...about }: Settlement,
+): Promise<void> {
   const occasion = `settle:${about.orderId}:${about.riderId}`;
   const ticket = await openTicket(tx, { category: 'payment', ...about, occasion });
   const text = ticket.lastMessageId
@@ -31,7 +34,7 @@ interface EndedOrder {
 }
 
 /** For an order that failed, or was cancelled after pick-up. */
-export async function settleEndedOrder(tx: Sql, orderId: string): Promise<void> {
+export async function settleEndedOrder(tx: Transaction, orderId: string): Promise<void> {
   const { riderId, state, reason, waitedForCustomer } = await tx.one<EndedOrder>(
     `SELECT rider_id, state,
             (SELECT max(note) FROM status_events WHERE order_id = $1 AND state = 'failed') AS reason,
@@ -54,7 +57,7 @@ export async function settleEndedOrder(tx: Sql, orderId: string): Promise<void> 
   });
 }
 
-export async function settleRefusedWork(tx: Sql, workId: string): Promise<void> {
+export async function settleRefusedWork(tx: Transaction, workId: string): Promise<void> {
   const work = await tx.first<{ orderId: string; riderId: string; state: OrderState }>(
     'SELECT order_id, rider_id, state FROM refused_work WHERE id = $1',
     [workId],

@@ -11,7 +11,7 @@ import {
 } from '@pannier/domain';
 
 import { caller } from '../../auth';
-import type { Sql } from '../../database';
+import type { Transaction } from '../../database';
 import { type ApiError, type App, idempotencyKey, idParamsSchema, writeOnce } from '../../http';
 import { readCaseFile } from './caseFile';
 import { readInbox } from './inbox';
@@ -21,7 +21,11 @@ import { registerWatching } from './watching';
 
 const config = { access: 'agent' } as const;
 
-function perform(tx: Sql, actor: Actor, action: AgentAction): Promise<ApiError | undefined | void> {
+function perform(
+  tx: Transaction,
+  actor: Actor,
+  action: AgentAction,
+): Promise<ApiError | undefined | void> {
   switch (action.kind) {
     case 'cancel_order':
     case 'hand_back':

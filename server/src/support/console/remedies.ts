@@ -1,6 +1,6 @@
 import { type AgentActionOf, formatMoney, isOnBoard, nextStep } from '@pannier/domain';
 
-import type { Sql } from '../../database';
+import type { Transaction } from '../../database';
 import { addAdjustment } from '../../earnings';
 import { ApiError, notFound } from '../../http';
 import {
@@ -27,7 +27,7 @@ export interface Actor {
   fingerprint: string;
 }
 
-async function handBack(tx: Sql, order: OrderRow): Promise<void> {
+async function handBack(tx: Transaction, order: OrderRow): Promise<void> {
   if (isOnBoard(order.state)) {
     const message = 'The rider has already picked this order up, so it cannot be handed back.';
     throw new ApiError(409, 'already_picked_up', message);
@@ -42,7 +42,7 @@ async function handBack(tx: Sql, order: OrderRow): Promise<void> {
 }
 
 /** A dead phone may have taken unsent steps with it, so any that are missing are filled in. */
-async function finishForRider(tx: Sql, order: OrderRow, pin: string): Promise<void> {
+async function finishForRider(tx: Transaction, order: OrderRow, pin: string): Promise<void> {
   const tap = { at: order.readAt, note: 'Recorded by support' };
   for (let step = nextStep(order.state); step && step !== 'delivered'; step = nextStep(step)) {
     await moveOrder(tx, order, step, tap);
@@ -58,7 +58,7 @@ function forAgent(pinRefusal: ApiError): ApiError {
 
 /** Gives what to tell the rider. */
 async function changeOrder(
-  tx: Sql,
+  tx: Transaction,
   riderId: string,
   remedy: OrderRemedy,
   fingerprint: string,
@@ -87,7 +87,7 @@ async function changeOrder(
 }
 
 async function adjustPay(
-  tx: Sql,
+  tx: Transaction,
   riderId: string,
   { amount, orderId }: AgentActionOf<'adjust_pay'>,
 ): Promise<string> {
@@ -103,7 +103,7 @@ async function adjustPay(
  * stays among agents. A wrong PIN's refusal is returned, not thrown, so that its count commits.
  */
 export async function applyRemedy(
-  tx: Sql,
+  tx: Transaction,
   { agentId, ticketId, fingerprint }: Actor,
   remedy: Remedy,
 ): Promise<ApiError | undefined> {

@@ -1,6 +1,6 @@
 import type { AgentActionOf } from '@pannier/domain';
 
-import type { Sql } from '../../database';
+import type { Transaction } from '../../database';
 import { ApiError } from '../../http';
 import { recordAction } from '../audit';
 import { acknowledgeAlert, endAlert } from '../emergencies/alerts';
@@ -9,7 +9,11 @@ import { type HeldTicket, holdTicket } from '../tickets';
 type TicketAction = AgentActionOf<'take' | 'release' | 'acknowledge' | 'close' | 'reopen' | 'note'>;
 
 /** An agent must not close over words, or a further alert, that they have not yet seen. */
-async function checkNothingUnseen(tx: Sql, ticket: HeldTicket, lastSeenId: number): Promise<void> {
+async function checkNothingUnseen(
+  tx: Transaction,
+  ticket: HeldTicket,
+  lastSeenId: number,
+): Promise<void> {
   const unseen = await tx.run(
     `SELECT FROM support_messages WHERE ticket_id = $1 AND id > $2 AND author <> 'agent' LIMIT 1`,
     [ticket.id, lastSeenId],
@@ -21,7 +25,7 @@ async function checkNothingUnseen(tx: Sql, ticket: HeldTicket, lastSeenId: numbe
 
 /** Gives whether anything changed. */
 async function apply(
-  tx: Sql,
+  tx: Transaction,
   agentId: string,
   ticket: HeldTicket,
   action: Exclude<TicketAction, { kind: 'acknowledge' }>,
@@ -52,7 +56,7 @@ async function apply(
 }
 
 export async function actOnTicket(
-  tx: Sql,
+  tx: Transaction,
   agentId: string,
   ticketId: string,
   action: TicketAction,

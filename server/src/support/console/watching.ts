@@ -54,8 +54,8 @@ export function registerWatching({ bus, sockets, db }: App): void {
 
   bus.on('rider', announceChange);
   bus.on('order', async (orderIds) => {
-    if (sockets.connected('agent').length === 0) return;
-    const orders = await db.rows<{ riderId: string }>(
+    if (!sockets.connected('agent').some((agentId) => watches.has(agentId))) return;
+    const orders = await db.hot.rows<{ riderId: string }>(
       'SELECT rider_id FROM orders WHERE id = ANY ($1) AND rider_id IS NOT NULL',
       [orderIds],
     );

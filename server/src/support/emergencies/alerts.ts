@@ -7,7 +7,7 @@ import {
   trustedTime,
 } from '@pannier/domain';
 
-import type { Sql } from '../../database';
+import type { Sql, Transaction } from '../../database';
 import { recordAction } from '../audit';
 import { addMessage, HELD_TICKET_COLUMNS, type HeldTicket, openTicket } from '../tickets';
 import { scheduleOnCall } from './onCall';
@@ -51,7 +51,7 @@ function sightingOf(
 
 /** A tap sent again, perhaps with a better fix, belongs to its alert even once that has ended. */
 function holdAlertOfTap(
-  tx: Sql,
+  tx: Transaction,
   riderId: string,
   tappedAt: string,
 ): Promise<HeldTicket | undefined> {
@@ -64,7 +64,7 @@ function holdAlertOfTap(
 
 /** A tap after an agent's acknowledgement sounds again: things may have got worse. */
 async function recordTap(
-  tx: Sql,
+  tx: Transaction,
   ticket: HeldTicket,
   tappedAt: string,
   raisedAt: string,
@@ -79,25 +79,30 @@ async function recordTap(
     [ticket.id, tappedAt, raisedAt],
   );
   const wasSounding = before?.acknowledgedAt === null;
-  if (!wasSounding) await scheduleOnCall(tx, ticket.id);
-  await addMessage(tx, ticket, {
-    author: 'rider',
-    text: before ? 'I pressed Emergency again.' : 'I pressed Emergency.',
-    // However frantic the tapping, the thread gets one line a minute.
-    ...(wasSounding && { clientId: `tap:${Math.floor(Date.parse(now) / MINUTE_MS)}` }),
-  });
+  await Promise.all([
+    wasSounding || scheduleOnCall(tx, ticket.id),
+    addMessage(tx, ticket, {
+      author: 'rider',
+      text: before ? 'I pressed Emergency again.' : 'I pressed Emergency.',
+      // However frantic the tapping, the thread gets one line a minute.
+      ...(wasSounding && { clientId: `tap:${Math.floor(Date.parse(now) / MINUTE_MS)}` }),
+    }),
+  ]);
 }
 
 /** Opens the rider's alert, or updates the one that is open. */
 export async function raiseAlert(
-  tx: Sql,
+  tx: Transaction,
   riderId: string,
   tap: Emergency,
   orderId?: string | null,
 ): Promise<HeldTicket> {
-  const { now, createdAt, activeOrderId, lastSighting } = await readSituation(tx, riderId);
+  const [{ now, createdAt, activeOrderId, lastSighting }, known] = await Promise.all([
+    readSituation(tx, riderId),
+    holdAlertOfTap(tx, riderId, tap.at),
+  ]);
   const raisedAt = trustedTime(tap, createdAt, now);
-  let ticket = await holdAlertOfTap(tx, riderId, tap.at);
+  let ticket = known;
   if (!ticket) {
     ticket = await openTicket(tx, {
       riderId,
@@ -111,7 +116,7 @@ export async function raiseAlert(
 
   const sighting = sightingOf(tap, raisedAt, now) ?? lastSighting;
   if (sighting) {
-    await tx.run(
+    tx.queue(
       `UPDATE emergency_alerts SET lat = $2, lng = $3, fix_at = $4
         WHERE ticket_id = $1 AND (fix_at IS NULL OR fix_at <= $4)`,
       [ticket.id, sighting.lat, sighting.lng, sighting.at],
@@ -121,7 +126,7 @@ export async function raiseAlert(
 }
 
 /** Ends the open alert, if there is one. It still sounds until an agent has looked at it. */
-export async function reportSafe(tx: Sql, riderId: string): Promise<void> {
+export async function reportSafe(tx: Transaction, riderId: string): Promise<void> {
   const ticket = await tx.first<HeldTicket>(
     `UPDATE support_tickets SET occasion = NULL WHERE occasion = $1 RETURNING ${HELD_TICKET_COLUMNS}`,
     [occasionOf(riderId)],
@@ -133,7 +138,7 @@ export async function reportSafe(tx: Sql, riderId: string): Promise<void> {
 
 /** Silences a held ticket's alert, if it has one that sounds. The agent thereby takes it. */
 export async function acknowledgeAlert(
-  tx: Sql,
+  tx: Transaction,
   ticket: HeldTicket,
   agentId: string,
 ): Promise<void> {
@@ -148,7 +153,7 @@ export async function acknowledgeAlert(
 }
 
 /** After this, the rider's next tap opens a new alert. */
-export async function endAlert(tx: Sql, ticket: HeldTicket): Promise<void> {
+export async function endAlert(tx: Transaction, ticket: HeldTicket): Promise<void> {
   await tx.run('UPDATE support_tickets SET occasion = NULL WHERE id = $1 AND occasion = $2', [
     ticket.id,
     occasionOf(ticket.riderId),

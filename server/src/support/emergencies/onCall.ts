@@ -1,6 +1,6 @@
 import { formatDuration, ON_CALL_AFTER_S } from '@pannier/domain';
 
-import type { Sql } from '../../database';
+import type { Transaction } from '../../database';
 import { fingerprint } from '../../hashing';
 import type { App } from '../../http';
 import { scheduleJobs } from '../../jobs';
@@ -24,7 +24,7 @@ interface UnansweredAlert {
   safeAt: string | null;
 }
 
-export function scheduleOnCall(tx: Sql, ticketId: string): Promise<void> {
+export function scheduleOnCall(tx: Transaction, ticketId: string): Promise<void> {
   return scheduleJobs(
     tx,
     CHANNELS.map((channel) => ({

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Message } from '@pannier/domain';
 
-import type { Sql } from '../../database';
+import type { Transaction } from '../../database';
 import { pushToRiders } from '../../riders';
 import { type HeldTicket, MESSAGE_COLUMNS } from './queries';
 import { wordsOf } from './words';
@@ -25,7 +25,7 @@ export interface StoredMessage {
 
 /** Adds to a held ticket's thread, and hands the turn to the other side. */
 export async function addMessage(
-  tx: Sql,
+  tx: Transaction,
   ticket: HeldTicket,
   said: Utterance,
 ): Promise<StoredMessage> {
@@ -61,7 +61,7 @@ export async function addMessage(
   return { message, isRepeat: false };
 }
 
-function pushReply(tx: Sql, { id, riderId }: HeldTicket, message: Message): Promise<void> {
+function pushReply(tx: Transaction, { id, riderId }: HeldTicket, message: Message): Promise<void> {
   return pushToRiders(tx, [
     {
       riderId,

@@ -1,6 +1,6 @@
 import type { TicketCategory } from '@pannier/domain';
 
-import type { Sql } from '../../database';
+import type { Transaction } from '../../database';
 import { HELD_TICKET_COLUMNS, type HeldTicket } from './queries';
 import { wordsOf } from './words';
 
@@ -15,7 +15,7 @@ interface TicketOpening {
 }
 
 /** Gives the ticket, locked. The caller adds its first message in the same transaction. */
-export async function openTicket(tx: Sql, opening: TicketOpening): Promise<HeldTicket> {
+export async function openTicket(tx: Transaction, opening: TicketOpening): Promise<HeldTicket> {
   const { riderId, orderId, payoutId, category, subject, occasion } = opening;
   const names = await tx.one<Record<string, string | null>>(
     `SELECT display_name, phone, store_name, platform_ref

@@ -7,7 +7,7 @@ import type {
 } from '@pannier/domain';
 
 import type { Session } from '../../auth';
-import type { Sql } from '../../database';
+import type { Sql, Transaction } from '../../database';
 import { notFound } from '../../http';
 
 const PREVIEW_LENGTH = 140;
@@ -87,7 +87,7 @@ export interface HeldTicket {
 export const HELD_TICKET_COLUMNS = 'id, rider_id, state, last_message_id, wait_ends_at';
 
 /** Locks the ticket until the transaction ends. Lock any order and rider first. */
-export async function holdTicket(tx: Sql, ticketId: string): Promise<HeldTicket> {
+export async function holdTicket(tx: Transaction, ticketId: string): Promise<HeldTicket> {
   const ticket = await tx.first<HeldTicket>(
     `SELECT ${HELD_TICKET_COLUMNS} FROM support_tickets WHERE id = $1 FOR UPDATE`,
     [ticketId],
