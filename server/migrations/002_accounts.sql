@@ -56,7 +56,7 @@ CREATE TABLE riders (
   CONSTRAINT phone_until_erased CHECK (phone IS NOT NULL OR erased_at IS NOT NULL)
 );
 
-CREATE INDEX riders_on_duty ON riders (zone_id) WHERE on_duty;
+CREATE INDEX riders_on_duty ON riders (zone_id, on_duty);
 
 CREATE TRIGGER announce_rider AFTER UPDATE ON riders
   FOR EACH ROW WHEN (OLD IS DISTINCT FROM NEW) EXECUTE FUNCTION announce('rider', 'id');

@@ -15,7 +15,7 @@ export const UNHURRIED: BatchOptions = { gatherMs: () => 50 };
 
 class Batch<Input, Output> {
   readonly inputs: Input[] = [];
-  readonly openedMs = Date.now();
+  lastJoinedMs = 0;
   resolve!: (output: Output) => void;
   reject!: (error: unknown) => void;
   readonly output = new Promise<Output>((...settlers) => ([this.resolve, this.reject] = settlers));
@@ -39,7 +39,7 @@ export function batched<Input, Output>(
       } catch (error) {
         batch.reject(error);
         const oldestMs = Date.now() - LONGEST_WAIT_BEHIND_FAILURES_MS;
-        while (waiting[0] && waiting[0].openedMs < oldestMs) waiting.shift()?.reject(error);
+        while (waiting[0] && waiting[0].lastJoinedMs < oldestMs) waiting.shift()?.reject(error);
       }
       const restMs = (waiting[0]?.inputs.length ?? 0) < WORTH_A_STATEMENT && gatherMs?.();
       if (restMs) await sleep(restMs);
@@ -51,6 +51,7 @@ export function batched<Input, Output>(
     let batch = waiting.at(-1);
     if (!batch || batch.inputs.length === maxSize) waiting.push((batch = new Batch()));
     batch.inputs.push(input);
+    batch.lastJoinedMs = Date.now();
     if (!running) setImmediate(drain);
     running = true;
     return batch.output;

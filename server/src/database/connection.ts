@@ -13,7 +13,7 @@ const SESSION_SETTINGS = [
   'tcp_keepalives_idle=25',
   'tcp_keepalives_interval=5',
   'tcp_keepalives_count=3',
-  // Compiling takes longer than any of these statements does.
+  // Compiling takes longer than any of these statements, and a plan's disabled steps would set it off.
   'jit=off',
 ];
 

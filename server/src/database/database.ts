@@ -6,8 +6,8 @@ import { runTransaction, type Transaction } from './transaction';
 
 export interface Database extends Sql {
   /**
-   * For the batches that run many times a second and find every row by a key. They wait behind no
-   * transaction, and are planned once.
+   * For the batches that run many times a second and find every row by a key. They have
+   * connections of their own, and are planned once.
    */
   hot: Sql;
   transaction<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
@@ -27,13 +27,16 @@ const ONE_PLAN_ALONG_INDEXES = [
   'enable_material=off',
 ];
 
+// Both queues of pings may be waiting for a row, and an emergency's token must still be checked.
+const FEWEST_HOT = 3;
+
 /** `hot` gets half as many connections again. None is opened until it is needed. */
 export function openDatabase(url: string, poolSize: number): Database {
   const deadLinks = new DeadLinkFinder(connectionConfig(url));
   const openPool = (max: number, settings?: string[]): Pool =>
     new Pool({ ...connectionConfig(url, settings), max }, deadLinks);
   const usual = openPool(poolSize);
-  const hot = openPool(Math.ceil(poolSize / 2), ONE_PLAN_ALONG_INDEXES);
+  const hot = openPool(Math.max(FEWEST_HOT, Math.ceil(poolSize / 2)), ONE_PLAN_ALONG_INDEXES);
 
   return {
     ...sqlOver(usual.send),

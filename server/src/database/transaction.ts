@@ -31,7 +31,8 @@ export async function runTransaction<T>(
   };
 
   try {
-    void send('BEGIN');
+    // Were this to fail unawaited, the statement behind it would commit by itself.
+    await send('BEGIN');
     const result = await work({ ...sqlOver(send), queue: send });
     const committed = send('COMMIT');
     isOpen = false;

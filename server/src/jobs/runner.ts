@@ -103,20 +103,25 @@ export class JobRunner {
   }
 
   private launch(job: Job, kind: Kind): void {
-    kind.freeSlots -= 1;
-    const run = this.attempt(job, kind.handler)
+    const run = this.attempt(job, kind)
       .catch((err) => this.log.error({ err, kind: job.kind }, 'job waits for its lease to end'))
-      .finally(() => {
-        this.runs.delete(run);
-        kind.freeSlots += 1;
-        if (kind.isShortOfSlots) this.pause.abort();
-      });
+      .finally(() => this.runs.delete(run));
     this.runs.add(run);
   }
 
-  private async attempt(job: Job, handler: JobHandler<unknown>): Promise<void> {
+  private async runInSlot(job: Job, kind: Kind): ReturnType<Kind['handler']> {
+    kind.freeSlots -= 1;
     try {
-      const outcome = await handler(job);
+      return await kind.handler(job);
+    } finally {
+      kind.freeSlots += 1;
+      if (kind.isShortOfSlots) this.pause.abort();
+    }
+  }
+
+  private async attempt(job: Job, kind: Kind): Promise<void> {
+    try {
+      const outcome = await this.runInSlot(job, kind);
       if (outcome) await releaseJob(this.db, job, { delayS: outcome.againInS, failed: false });
       else await this.finish(job);
     } catch (err) {

@@ -11,7 +11,8 @@ export async function vacuumBusyTables(sql: Sql): Promise<void> {
   const tables = await sql.rows<{ name: string }>(
     `SELECT relid::regclass::text AS name FROM pg_stat_user_tables JOIN pg_class ON oid = relid
       WHERE schemaname = current_schema AND pg_has_role(relowner, 'USAGE')
-        AND reltuples < 100000 AND n_dead_tup + n_ins_since_vacuum > reltuples + 1000`,
+        AND n_dead_tup + n_ins_since_vacuum > reltuples + 1000
+        AND pg_total_relation_size(relid) < pg_size_bytes('100 MB')`,
   );
   // Truncating would stop writes for a moment, to free pages that are needed again at once.
   for (const { name } of tables) await sql.run(`VACUUM (SKIP_LOCKED, TRUNCATE false) ${name}`);

@@ -1,6 +1,6 @@
 import type { Order, Point, ServerEvent } from '@pannier/domain';
 
-import { batched, UNHURRIED } from '../database';
+import { batched } from '../database';
 import type { App } from '../http';
 import { markOffersSeen, type OfferSeen } from './offers';
 import { metresToStore, RIDER_POSITION, riderView } from './riderView';
@@ -71,7 +71,7 @@ export function registerOrderFeed(app: App): void {
     for (const id of riderIds) sockets.send('rider', id, { type: 'changed', resource: 'orders' });
   });
 
-  const markSeen = batched((seen: OfferSeen[]) => markOffersSeen(db.hot, seen), UNHURRIED);
+  const markSeen = batched((seen: OfferSeen[]) => markOffersSeen(db, seen));
   sockets.on('ack', async ({ orderId }, peer) => {
     if (orderId && peer.audience === 'rider') await markSeen({ orderId, riderId: peer.id });
   });

@@ -44,6 +44,7 @@ export async function acceptOffer(
     if (!order.endedAt) return;
     throw refusal(whyEnded(order.state));
   }
+  // These run in this order, so the offer is read under the rider's lock.
   const [rider, isOffered] = await Promise.all([
     holdRider(tx, riderId),
     isOfferedTo(tx, riderId, orderId),

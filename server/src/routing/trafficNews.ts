@@ -6,8 +6,10 @@ import { openWorklist } from '../realtime';
 import { outdateJourneys } from './journeys/rows';
 
 // Each rider who hears asks the engine twice, so a jam on a main road is told a few at a time.
-const PACE = { most: 8, gatherMs: 200 };
-const MOST_WAITING_CALLS = 16;
+const PACE = { most: 3, gatherMs: 75 };
+// With their calls on top, this leaves the engine room to plan their journeys anew.
+const MOST_WAITING_CALLS = 8;
+const LONGEST_PAUSE_MS = 1000;
 
 /** Each server tells its own riders, once its own engine knows what they will then ask about. */
 export function createTrafficNews(
@@ -15,7 +17,8 @@ export function createTrafficNews(
   waitingCalls: () => number,
 ): (roadMarks: number[]) => void {
   const tell = openWorklist(async (riderIds) => {
-    while (waitingCalls() > MOST_WAITING_CALLS) await sleep(PACE.gatherMs);
+    const untilMs = Date.now() + LONGEST_PAUSE_MS;
+    while (waitingCalls() > MOST_WAITING_CALLS && Date.now() < untilMs) await sleep(PACE.gatherMs);
     sockets.sendToEach('rider', riderIds, { type: 'changed', resource: 'route' });
   }, PACE);
 

@@ -40,11 +40,12 @@ function relayPositions(app: App, { whereaboutsOf }: TrackingLookups): void {
   const warn = (err: unknown): void => log.warn({ err }, 'a position was not relayed');
 
   async function sendProgress(orderId: string, riderId: string): Promise<void> {
-    const askedAt = performance.now();
+    let freshUntil = performance.now() + FRESH_FOR_MS;
     const firstRead = whereaboutsOf(orderId);
     async function send(arrivals: Arrival[]): Promise<void> {
-      const isFresh = performance.now() - askedAt < FRESH_FOR_MS;
-      const row = await (isFresh ? firstRead : whereaboutsOf(orderId));
+      const row = await (performance.now() < freshUntil ? firstRead : whereaboutsOf(orderId));
+      // Sent again, this row could follow a newer position.
+      freshUntil = 0;
       if (!row) return;
       sockets.send('customer', orderId, { type: 'position', ...progressView(row, arrivals) });
     }

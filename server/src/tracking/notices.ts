@@ -76,7 +76,7 @@ function markSent(sql: Sql, sentColumn: string, notices: NoticeKey[]): Promise<n
 function serveChannel(app: App, name: string, sentColumn: string, send: Channel): void {
   const { db, jobs, settings } = app;
   const read = batched((notices: NoticeKey[]) => readUnsent(db.hot, sentColumn, notices));
-  const mark = batched((notices: NoticeKey[]) => markSent(db.hot, sentColumn, notices), UNHURRIED);
+  const mark = batched((notices: NoticeKey[]) => markSent(db, sentColumn, notices), UNHURRIED);
   jobs.handle<NoticeKey>(
     `notice.${name}`,
     async ({ key, payload }) => {

@@ -26,10 +26,15 @@ const WHEREABOUTS_COLUMNS = `
   END AS position,
   seen.heading, seen.heard_at, pickup.corrected_at AS picked_up_at,
   to_json(ARRAY(
-    SELECT json_build_object('lat', other.drop_lat, 'lng', other.drop_lng) FROM orders other
-     WHERE other.rider_id = orders.rider_id AND other.id <> orders.id
-       AND (other.ended_at IS NULL AND other.state IN ('picked_up', 'near_customer')
-            OR other.ended_at >= least(pickup.corrected_at, seen.at - interval '2 minutes'))
+    SELECT json_build_object('lat', other.drop_lat, 'lng', other.drop_lng)
+      FROM (SELECT id, drop_lat, drop_lng FROM orders carried
+             WHERE rider_id = orders.rider_id
+               AND ended_at IS NULL AND state IN ('picked_up', 'near_customer')
+            UNION ALL
+            SELECT id, drop_lat, drop_lng FROM orders ended
+             WHERE rider_id = orders.rider_id
+               AND ended_at >= least(pickup.corrected_at, seen.at - interval '2 minutes')) other
+     WHERE other.id <> orders.id
   )) AS other_doors`;
 
 const WHEREABOUTS_TABLES = `

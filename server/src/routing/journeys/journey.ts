@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import {
@@ -30,7 +31,7 @@ export interface Itinerary {
   stops: Stop[];
   legs: Leg[];
   /** The road from the rider to the first stop, where there is a route. */
-  roadAhead?: { id: string | null; points: () => Point[] };
+  roadAhead?: { id: string; points: () => Point[] };
 }
 
 function timeLeft(course: Course, line: RouteLine, alongM: number): Leg {
@@ -53,11 +54,17 @@ export class Journey {
   readonly outdated: boolean;
   readonly choice: StoredChoice | undefined;
   private readonly plan: StoredPlan | undefined;
+  private readonly roadId: string;
   private alongM = 0;
   private lastOnRoute: MovingPoint | undefined;
 
-  constructor(stored: Pick<Situation, 'revision' | 'outdated' | 'plan' | 'choice'>) {
+  constructor(
+    stored: Pick<Situation, 'revision' | 'outdated' | 'plan' | 'choice'>,
+    earlier?: Journey,
+  ) {
     this.revision = stored.revision;
+    this.roadId = stored.revision ?? randomUUID();
+    this.lastOnRoute = earlier?.lastOnRoute;
     this.outdated = stored.outdated ?? true;
     this.plan = stored.plan?.format === JOURNEY_FORMAT ? stored.plan : undefined;
     this.choice = stored.choice?.format === JOURNEY_FORMAT ? stored.choice : undefined;
@@ -65,7 +72,7 @@ export class Journey {
 
   /** What was left of the journey when the rider was last seen on its route. */
   lastKnown(situation: Situation): Itinerary | undefined {
-    return this.plan && this.follow(situation, this.lastOnRoute ?? this.plan.from);
+    return this.lastOnRoute && this.follow(situation, this.lastOnRoute);
   }
 
   /** Nothing when the plan was for other stops, or the rider has left its route. */
@@ -92,7 +99,7 @@ export class Journey {
     if (!onRoute && movedM > OFF_ROUTE_M) return undefined;
     this.lastOnRoute = position;
     const doneM = (this.alongM = onRoute ? alongM : 0);
-    const roadAhead = { id: this.revision, points: () => line.slice(doneM) };
+    const roadAhead = { id: this.roadId, points: () => line.slice(doneM) };
     return { ...startingWith(timeLeft(course, line, doneM)), roadAhead };
   }
 }

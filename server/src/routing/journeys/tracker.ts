@@ -106,7 +106,7 @@ export class JourneyTracker {
     const riders = new Map<string, BusyRider>();
     for (const situation of await readSituations(this.db.hot, held)) {
       const copy = held.get(situation.riderId);
-      const journey = copy?.revision === situation.revision ? copy : new Journey(situation);
+      const journey = copy?.revision === situation.revision ? copy : new Journey(situation, copy);
       this.recent.set(situation.riderId, journey);
       riders.set(situation.riderId, { situation, journey });
     }

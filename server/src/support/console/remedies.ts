@@ -45,9 +45,9 @@ async function handBack(tx: Transaction, order: OrderRow): Promise<void> {
 async function finishForRider(tx: Transaction, order: OrderRow, pin: string): Promise<void> {
   const tap = { at: order.readAt, note: 'Recorded by support' };
   for (let step = nextStep(order.state); step && step !== 'delivered'; step = nextStep(step)) {
-    await moveOrder(tx, order, step, tap);
+    moveOrder(tx, order, step, tap);
   }
-  await completeDelivery(tx, order, { ...tap, pin });
+  completeDelivery(tx, order, { ...tap, pin });
 }
 
 function forAgent(pinRefusal: ApiError): ApiError {

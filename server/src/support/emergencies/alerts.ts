@@ -70,12 +70,16 @@ async function recordTap(
   raisedAt: string,
   now: string,
 ): Promise<void> {
-  const before = await tx.first<{ acknowledgedAt: string | null }>(
-    `WITH tapped AS (
-       INSERT INTO emergency_alerts (ticket_id, tapped_at, raised_at) VALUES ($1, $2, $3)
-       ON CONFLICT (ticket_id) DO UPDATE SET tapped_at = $2, raised_at = $3, acknowledged_at = NULL
-     )
-     SELECT acknowledged_at FROM emergency_alerts WHERE ticket_id = $1`,
+  const before =
+    ticket.lastMessageId > 0
+      ? await tx.first<{ acknowledgedAt: string | null }>(
+          'SELECT acknowledged_at FROM emergency_alerts WHERE ticket_id = $1',
+          [ticket.id],
+        )
+      : undefined;
+  tx.queue(
+    `INSERT INTO emergency_alerts (ticket_id, tapped_at, raised_at) VALUES ($1, $2, $3)
+     ON CONFLICT (ticket_id) DO UPDATE SET tapped_at = $2, raised_at = $3, acknowledged_at = NULL`,
     [ticket.id, tappedAt, raisedAt],
   );
   const wasSounding = before?.acknowledgedAt === null;
