@@ -148,6 +148,14 @@ test('when the whole fleet is slow, so are roads that nobody has ridden', async 
   await reportedSpeeds();
   await expect.poll(() => etaS('car'), { interval: 100 }).toBeGreaterThan(byCar * 1.15);
   expect(await etaS('bike')).toBe(byBike);
+
+  // By the next round their road has a live speed, which must not explain the slowness away.
+  await reportedSpeeds();
+  const seen = await world.db.one<any>(
+    'SELECT sum(taken_s) / sum(usual_s) AS pace FROM ride_paces WHERE seen_at > now() - $1::interval',
+    ['5 minutes'],
+  );
+  expect(seen.pace).toBeGreaterThan(1.15);
 });
 
 test("the demo's simulated riders make traffic appear", async ({ onTestFinished }) => {

@@ -91,9 +91,14 @@ function paceOf(engine: Engine, { witness, vehicle }: Trail, riding: MatchedTrai
   const start = riding.path.line.at(0);
   const moment = engine.zones.momentAt(start, engine.nowMs());
   const pace = { witness, zoneId: engine.zones.nearest(start).id, takenS: 0, usualS: 0 };
+  const zoneFactor = engine.pace.factorIn(pace.zoneId);
   for (const { piece, mapS, takenS } of passagesOf(riding)) {
-    pace.takenS += takenS;
-    pace.usualS += mapS * engine.usual.factorOn(piece, vehicle, moment);
+    const factor = engine.usual.factorOn(piece, vehicle, moment);
+    // What a road's live speed adds to the zone's pace must not count for the whole zone as well.
+    const zoneS = (piece.lengthM / piece.speed) * factor * zoneFactor;
+    const roadS = engine.live.roadUnder(piece)?.secondsOver(piece.lengthM, zoneS) ?? zoneS;
+    pace.takenS += (takenS * zoneS) / roadS;
+    pace.usualS += mapS * factor;
   }
   return pace;
 }
