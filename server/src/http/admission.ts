@@ -14,7 +14,8 @@ declare module 'fastify' {
 // Short turns are therefore what lets an emergency through a crowd.
 const STARTS_PER_TURN = { usual: 4, reads: 32, pings: 128 };
 const REFUSALS_PER_TURN = 64;
-const SHARE_WHILE_CLIENTS_CONNECT = 1 / 4;
+/** While clients keep connecting, a line leaves them every turn for this long. */
+const GIVE_WAY_MS = 100;
 /** A line pauses while the database is this many of its turns behind. */
 const BACKLOG_IN_TURNS = 3;
 const PAUSE_MS = 2;
@@ -33,13 +34,17 @@ interface Waiting {
 /** A queue that starts at most `perTurn` requests in each turn, and refuses those that waited too long. */
 function openLine({ db, server }: App, perTurn: number): (start: Waiting['start']) => void {
   const line: Waiting[] = [];
-  let share = 1;
-  server.on('connection', () => (share = SHARE_WHILE_CLIENTS_CONNECT));
+  let clientConnected = false;
+  let movedAt = 0;
+  server.on('connection', () => (clientConnected = true));
 
   function admitSome(): void {
-    let starts = perTurn * share;
-    let refusals = REFUSALS_PER_TURN * share;
-    share = 1;
+    const givesWay = clientConnected && performance.now() - movedAt < GIVE_WAY_MS;
+    clientConnected = false;
+    if (givesWay) return void setImmediate(admitSome);
+    movedAt = performance.now();
+
+    let [starts, refusals] = [perTurn, REFUSALS_PER_TURN];
     const limitMs = line.length > perTurn * CROWD_IN_TURNS ? WAIT_IN_A_CROWD_MS : LONGEST_WAIT_MS;
     while (line[0]) {
       const isLate = performance.now() - line[0].since > limitMs;

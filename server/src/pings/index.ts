@@ -24,7 +24,7 @@ declare module 'fastify' {
 const MAKE_DAYS_EVERY_S = 3600;
 const LARGEST_LIVE_BATCH = 10;
 // With all of a flood in one statement, the server would stand idle while PostgreSQL works.
-const LIVE_PER_STATEMENT = 128;
+const LIVE_PER_STATEMENT = 256;
 const BACKLOGS_PER_STATEMENT = 20;
 
 export function registerPings(app: App): void {

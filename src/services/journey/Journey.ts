@@ -144,13 +144,13 @@ export class Journey {
     if (!way) return;
     this.trafficIsStale = false;
     const ahead = remainderOf(way.course, way.footing.alongM);
-    const [traffic, routes] = await Promise.all([
-      this.ports.checkTraffic(ahead),
-      this.ports.findRoutes(from),
-    ]).catch((error: unknown) => {
+    const askAgainLater = (error: unknown): never => {
       this.trafficIsStale = true;
       throw error;
-    });
+    };
+    // In turn, so that a busy server refuses the cheap question and is spared the costly one.
+    const traffic = await this.ports.checkTraffic(ahead).catch(askAgainLater);
+    const routes = await this.ports.findRoutes(this.current.fix ?? from).catch(askAgainLater);
     if (!this.running || this.current.followed?.id !== way.id) return;
 
     const fix = this.current.fix ?? from;

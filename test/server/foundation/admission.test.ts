@@ -1,4 +1,6 @@
-import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { Socket } from 'node:net';
+
+import { afterAll, afterEach, expect, onTestFinished, test, vi } from 'vitest';
 
 import { createWorld, now } from '../harness';
 
@@ -22,6 +24,19 @@ test('a request waits while the database is busy, and an emergency does not', as
   const { reply } = await heldRequest();
   vi.restoreAllMocks();
   expect(await reply).toMatchObject({ status: 200, body: { status: 'offline' } });
+});
+
+test('a request is served even while a client connects in every turn', async () => {
+  const rider = await world.rider();
+  const { server } = world.server.app;
+  let next = setImmediate(function connect() {
+    const socket = new Socket();
+    server.emit('connection', socket);
+    socket.destroy();
+    next = setImmediate(connect);
+  });
+  onTestFinished(() => clearImmediate(next));
+  expect([(await rider.get('/me')).status, (await rider.get('/me')).status]).toEqual([200, 200]);
 });
 
 test('a request that has waited too long gets 503 with Retry-After, and changes nothing', async () => {
