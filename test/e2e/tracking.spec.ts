@@ -106,6 +106,32 @@ test('the page follows an order live, from the offer to its rating and erasure',
   await expect(heading(page)).toHaveText('This link has expired');
 });
 
+test('the page asks for the road once, and again when the rider takes another', async ({
+  page,
+  world,
+}) => {
+  await world.server.app.directions.ready();
+  const rider = await world.rider();
+  const order = await world.orderAt('picked_up', rider);
+  await ping(rider, STORE);
+  const roads = [];
+  page.on('response', async (reply) => {
+    if (reply.url().endsWith('/road')) roads.push((await reply.json()).points);
+  });
+  await page.goto(linkOf(world, order));
+  await expect.poll(() => roads.length).toBe(1);
+
+  await ping(rider, roads[0][roads[0].length >> 1]);
+  await expect(page.getByText('1.6 km away')).toBeHidden();
+  expect(roads).toHaveLength(1);
+
+  const astray = northOf(STORE, -400);
+  await ping(rider, astray);
+  await expect.poll(() => roads.length).toBe(2);
+  expect(distanceM(roads[1][0], astray)).toBeLessThan(60);
+  await saveScreenshots(page, 'tracking-new-road');
+});
+
 test('the road to the second door shows only once the rider has left the first', async ({
   page,
   world,
